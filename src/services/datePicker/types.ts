@@ -1,0 +1,12 @@
+export interface DateTimePickerModalProps {
+  isOpen: boolean;
+  mode: 'date' | 'time' | 'datetime';
+  /** The heading, and the accessible name of the picker. */
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  colorScheme: 'light' | 'dark';
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}

@@ -1,0 +1,7 @@
+/** Synchronous, persistent storage of strings. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
+}
