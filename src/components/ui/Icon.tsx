@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import { useTheme, type ColorName } from '../../theme';
+
+/** A component from `lucide-react-native/icons/<name>`. */
+export type IconComponent = ComponentType<{
+  size?: number;
+  color?: string;
+  strokeWidth?: number;
+}>;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+  const { colors } = useTheme();
+  return <Glyph size={size} color={colors[color]} strokeWidth={2} />;
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import type { DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { radii, useTheme } from '../../theme';
+
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height: number;
+  radius?: number;
+}
+
+export function Skeleton({
+  width = '100%',
+  height,
+  radius = radii.input,
+}: SkeletonProps) {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(
+      withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true),
+    );
+  }, [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.border },
+        pulseStyle,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
