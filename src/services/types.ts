@@ -14,7 +14,10 @@ import type { KeyValueStorage } from './storage/types';
 export interface Services {
   /** The origin of the API server, without a trailing slash. */
   serverUrl: string;
+  /** What exists only on this device: the mutation queue, drafts and preferences. */
   storage: KeyValueStorage;
+  /** What can be downloaded again. A separate file, so that damage to it loses no edit. */
+  cacheStorage: KeyValueStorage;
   /** Encrypted at rest. It holds the access and refresh tokens. */
   secureStorage: KeyValueStorage;
   billing: BillingService;

@@ -3,7 +3,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export type PaperSize = 'a4' | 'letter';
 
 export interface PdfRequest {
-  /** A complete document. It can load nothing, so images are data URIs. */
+  /**
+   * A complete document. It can load nothing, so images are data URIs, and it
+   * sets no `@page` rule: the service applies the paper size and the margin.
+   */
   html: string;
   /** A valid file name, without an extension. */
   fileName: string;

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover"
+    />
+    <title>Chalkline</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div class="status-bar" aria-hidden="true"></div>
+    <div class="home-indicator" aria-hidden="true"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
