@@ -49,9 +49,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the style sheet for the current theme. Each sheet is built once. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (theme: Theme) => Styles,
-): () => Styles {
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (theme: Theme) => Styles): () => Styles {
   const stylesByTheme = new Map<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();

@@ -1,11 +1,5 @@
 export type Tone =
-  | 'gray'
-  | 'green'
-  | 'blue'
-  | 'purple'
-  | 'yellow'
-  | 'pink'
-  | 'red';
+  'gray' | 'green' | 'blue' | 'purple' | 'yellow' | 'pink' | 'red';
 
 export interface ToneColors {
   background: string;

@@ -6,8 +6,10 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error' | 'ref'
+> {
   control: Control<Values>;
   name: FieldPath<Values>;
 }

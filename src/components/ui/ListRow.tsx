@@ -6,8 +6,10 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps
-  extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'disabled'
+> {
   title: string;
   subtitle?: string;
   /** The current value of a setting, at the end of the row. */

@@ -14,8 +14,10 @@ export interface MenuItem {
   onPress: () => void;
 }
 
-interface MenuSheetProps
-  extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+interface MenuSheetProps extends Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'title'
+> {
   /** Falsy entries are skipped, so that an item can be conditional. */
   items: (MenuItem | false | undefined)[];
 }

@@ -10,7 +10,12 @@ interface StackProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Column({ children, gap = 'md', isFlexible, style }: StackProps) {
+export function Column({
+  children,
+  gap = 'md',
+  isFlexible,
+  style,
+}: StackProps) {
   return (
     <View style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]}>
       {children}

@@ -105,7 +105,12 @@ export function Stepper({
         </View>
       )}
       {isInvalid && (
-        <Text role="alert" variant="caption" color="danger" style={styles.label}>
+        <Text
+          role="alert"
+          variant="caption"
+          color="danger"
+          style={styles.label}
+        >
           {`Enter a whole number from ${min} to ${max}. Still using ${formatValue(value)}.`}
         </Text>
       )}

@@ -2,8 +2,10 @@ import { Switch } from 'react-native';
 import { useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps
-  extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { components } from '../generated/api';
+
+type Schemas = components['schemas'];
+
+export type TabParameters = {
+  Home: undefined;
+  Library: undefined;
+  Plans: { section?: 'sessions' | 'matchDays' | 'notes' } | undefined;
+  Calendar: { date?: string } | undefined;
+  Club: undefined;
+};
+
+/** `eventId` is the calendar event that the plan was opened from. */
+type PlanParameters = { eventId?: string; date?: string; teamId?: string };
+
+export type RootParameters = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParameters> | undefined;
+
+  ExerciseDetails: { exerciseId: string };
+  ExerciseForm: { exerciseId: string };
+  BoardEditor:
+    | { exerciseId?: string; sport?: Schemas['Sport']; templateId?: string }
+    | undefined;
+  Presentation: { exerciseId: string };
+
+  SessionBuilder:
+    | (PlanParameters & { sessionId?: string; exerciseIds?: string[] })
+    | undefined;
+  RunSession: { sessionId: string };
+  PdfPreview: {
+    documentType: 'exercise' | 'session' | 'matchSetup';
+    documentId: string;
+  };
+  MatchDay: (PlanParameters & { matchSetupId?: string }) | undefined;
+  FormationEditor: { matchSetupId: string };
+  NoteEditor: { noteId?: string } | undefined;
+  NoteSketch: { noteId: string };
+
+  EventDetails: { eventId: string };
+  EventEditor:
+    | (PlanParameters & {
+        type?: Schemas['CalendarEvent']['type'];
+        sessionId?: string;
+        matchSetupId?: string;
+      })
+    | undefined;
+
+  Teams: undefined;
+  TeamEditor: { teamId?: string } | undefined;
+  Staff: undefined;
+  Subscription: undefined;
+  Settings: undefined;
+
+  SyncStatus: undefined;
+  ConflictReview: {
+    documentType: Schemas['DocumentType'];
+    conflictCopyId: string;
+  };
+  RecentlyDeleted: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParameters> =
+  NativeStackScreenProps<RootParameters, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParameters {}
+  }
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function OnboardingScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Onboarding" />
+    </Screen>
+  );
+}

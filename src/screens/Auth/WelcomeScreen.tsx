@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function WelcomeScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Welcome" />
+    </Screen>
+  );
+}

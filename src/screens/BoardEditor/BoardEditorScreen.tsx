@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function BoardEditorScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="BoardEditor" />
+    </Screen>
+  );
+}

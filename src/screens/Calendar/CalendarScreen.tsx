@@ -1,0 +1,9 @@
+import { Screen, TabHeader } from '../../components/ui';
+
+export function CalendarScreen() {
+  return (
+    <Screen>
+      <TabHeader title="Calendar" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function StaffScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Staff" />
+    </Screen>
+  );
+}

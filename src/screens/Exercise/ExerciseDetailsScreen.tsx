@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function ExerciseDetailsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="ExerciseDetails" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, TabHeader } from '../../components/ui';
+
+export function LibraryScreen() {
+  return (
+    <Screen>
+      <TabHeader title="Library" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function MatchDayScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="MatchDay" />
+    </Screen>
+  );
+}

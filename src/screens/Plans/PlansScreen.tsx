@@ -1,0 +1,9 @@
+import { Screen, TabHeader } from '../../components/ui';
+
+export function PlansScreen() {
+  return (
+    <Screen>
+      <TabHeader title="Plans" />
+    </Screen>
+  );
+}

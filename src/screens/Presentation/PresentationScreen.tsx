@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function PresentationScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Presentation" />
+    </Screen>
+  );
+}

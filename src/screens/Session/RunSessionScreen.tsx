@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function RunSessionScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="RunSession" />
+    </Screen>
+  );
+}

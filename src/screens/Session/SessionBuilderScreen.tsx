@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SessionBuilderScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="SessionBuilder" />
+    </Screen>
+  );
+}

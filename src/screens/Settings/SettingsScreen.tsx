@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SubscriptionScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Subscription" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function SyncStatusScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="SyncStatus" />
+    </Screen>
+  );
+}

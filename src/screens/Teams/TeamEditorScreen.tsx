@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '../../components/ui';
+
+export function TeamEditorScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="TeamEditor" />
+    </Screen>
+  );
+}
