@@ -1,0 +1,54 @@
+import type { Exercise, Sport } from '../documents/types';
+import { createSearchMatcher, foldText } from '../text';
+
+export type ListedExercise = Pick<
+  Exercise,
+  | 'sport'
+  | 'kind'
+  | 'title'
+  | 'objectives'
+  | 'tags'
+  | 'durationMin'
+  | 'updatedAt'
+>;
+
+/** An absent field matches every exercise. */
+export interface ExerciseFilter {
+  query?: string;
+  sport?: Sport;
+  kind?: Exercise['kind'];
+  /** An exercise must have all of these, in any letter case. */
+  tags?: readonly string[];
+}
+
+const searchTexts = new WeakMap<ListedExercise, string>();
+
+function getSearchText(exercise: ListedExercise): string {
+  let searchText = searchTexts.get(exercise);
+  if (searchText === undefined) {
+    const { title, tags, objectives } = exercise;
+    searchText = foldText([title, ...tags, ...objectives].join('\n'));
+    searchTexts.set(exercise, searchText);
+  }
+  return searchText;
+}
+
+function hasTag(exercise: ListedExercise, lowerCaseTag: string): boolean {
+  return exercise.tags.some(tag => tag.toLowerCase() === lowerCaseTag);
+}
+
+/** Keeps the order of `exercises`. The query is searched in titles, tags and objectives. */
+export function filterExercises<Listed extends ListedExercise>(
+  exercises: readonly Listed[],
+  { query = '', sport, kind, tags = [] }: ExerciseFilter,
+): Listed[] {
+  const matchesQuery = createSearchMatcher(query);
+  const lowerCaseTags = tags.map(tag => tag.toLowerCase());
+  return exercises.filter(
+    exercise =>
+      (!sport || exercise.sport === sport) &&
+      (!kind || exercise.kind === kind) &&
+      lowerCaseTags.every(tag => hasTag(exercise, tag)) &&
+      (!query || matchesQuery(getSearchText(exercise))),
+  );
+}

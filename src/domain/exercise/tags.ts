@@ -1,0 +1,33 @@
+import { collapseWhitespace } from '../text';
+
+export const MAX_TAG_COUNT = 20;
+export const MAX_TAG_LENGTH = 30;
+
+/** Returns the tags of `exercises`, the most used first. Letter case does not tell tags apart. */
+export function listTags(exercises: readonly { tags: string[] }[]): string[] {
+  const usages = new Map<string, { tag: string; count: number }>();
+  for (const tag of exercises.flatMap(exercise => exercise.tags)) {
+    const key = tag.toLowerCase();
+    const usage = usages.get(key) ?? { tag, count: 0 };
+    usage.count += 1;
+    usages.set(key, usage);
+  }
+  return [...usages.values()]
+    .sort((a, b) => b.count - a.count || a.tag.localeCompare(b.tag))
+    .map(usage => usage.tag);
+}
+
+/** Adds the tags in typed or pasted `text`, such as "Passing, #warm-up", skipping repeats. */
+export function addTags(tags: readonly string[], text: string): string[] {
+  const result = [...tags];
+  for (const part of text.split(/[,;\n\t]|(?:^|\s)#/)) {
+    const tag = collapseWhitespace(part);
+    const isRepeated = result.some(
+      other => other.toLowerCase() === tag.toLowerCase(),
+    );
+    if (tag !== '' && !isRepeated) {
+      result.push(tag);
+    }
+  }
+  return result;
+}
