@@ -1,0 +1,85 @@
+import type { FramePlan } from '../board/framePlan';
+import { isBallLine, type LineStyle } from '../board/lines';
+import type { BoardItem } from '../documents/types';
+
+/** A part of a transition, as shares of its duration from 0 to 1. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+/** The relative time that each action takes when several share a transition. */
+const WEIGHTS_BY_STYLE: Record<LineStyle, number> = {
+  run: 1.5,
+  dribble: 1.5,
+  screen: 1.5,
+  pass: 1,
+  shot: 0.8,
+  handOff: 0.5,
+};
+
+/** Plays `lines` one after another within `interval`. */
+function divideInterval(
+  intervals: Map<string, Interval>,
+  lines: readonly BoardItem[],
+  { start, end }: Interval,
+): void {
+  const getWeight = (line: BoardItem) =>
+    WEIGHTS_BY_STYLE[line.lineStyle ?? 'run'];
+  const totalWeight = lines.reduce((sum, line) => sum + getWeight(line), 0);
+  const getShare = (weight: number) =>
+    start + (Math.max(0, end - start) * weight) / totalWeight;
+  let elapsedWeight = 0;
+  for (const line of lines) {
+    const lineStart = getShare(elapsedWeight);
+    elapsedWeight += getWeight(line);
+    intervals.set(line.id, { start: lineStart, end: getShare(elapsedWeight) });
+  }
+}
+
+/** Fits a player's off-ball movements between their ball actions, ending as the next pass reaches them. */
+function scheduleOffBallLines(
+  intervals: Map<string, Interval>,
+  plan: FramePlan,
+  playerId: string,
+): void {
+  const receptionTimes = plan.lines
+    .filter(line => isBallLine(line) && line.targetItemId === playerId)
+    .flatMap(line => intervals.get(line.id)?.end ?? []);
+  let start = 0;
+  let pendingLines: BoardItem[] = [];
+  const schedulePendingLines = (deadline: number) => {
+    const end = Math.min(deadline, ...receptionTimes.filter(t => t > start));
+    divideInterval(intervals, pendingLines, { start, end });
+    pendingLines = [];
+  };
+
+  for (const line of plan.lines) {
+    if (line.sourceItemId !== playerId) {
+      continue;
+    }
+    const ballInterval = intervals.get(line.id);
+    if (ballInterval) {
+      schedulePendingLines(ballInterval.start);
+      // A passer sets off as the ball leaves.
+      start = isBallLine(line) ? ballInterval.start : ballInterval.end;
+    } else if (!isBallLine(line)) {
+      pendingLines.push(line);
+    }
+  }
+  schedulePendingLines(1);
+}
+
+/** When each line that moves something plays, by line id. Each ball's lines set the pace. */
+export function scheduleLines(plan: FramePlan): Map<string, Interval> {
+  const intervals = new Map<string, Interval>();
+  for (const lines of plan.linesByBallId.values()) {
+    divideInterval(intervals, lines, { start: 0, end: 1 });
+  }
+  for (const playerId of new Set(
+    plan.lines.flatMap(line => line.sourceItemId ?? []),
+  )) {
+    scheduleOffBallLines(intervals, plan, playerId);
+  }
+  return intervals;
+}
