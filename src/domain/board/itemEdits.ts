@@ -1,4 +1,4 @@
-import type { Board, BoardItem } from '../documents/types';
+import type { Board, BoardItem, BoardItemType } from '../documents/types';
 import {
   convertToMeters,
   convertToNormalized,
@@ -23,7 +23,6 @@ import {
   isPlayer,
   roundPoint,
   translateItem,
-  type ItemType,
 } from './items';
 import { isBallLine, listMovementLines, setLineEnds } from './lines';
 import { resolveBoard } from './resolveBoard';
@@ -32,7 +31,7 @@ import { createSnapContext, findBallCarrier } from './snapping';
 /** A duplicate lands this many snap radii beside its original. */
 const DUPLICATE_OFFSET_RADII = 2;
 
-export type TokenType = Exclude<ItemType, 'line'>;
+export type TokenType = Exclude<BoardItemType, 'line'>;
 
 export type ItemAppearance = Partial<
   Pick<BoardItem, 'label' | 'color' | 'rotationDegrees' | 'playerName'>

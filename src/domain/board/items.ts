@@ -1,16 +1,18 @@
-import type { Board, BoardItem, Frame } from '../documents/types';
+import type {
+  Board,
+  BoardItem,
+  BoardItemType,
+  Frame,
+} from '../documents/types';
 import type { Point } from '../surfaces/geometry';
 
-export type ItemType = BoardItem['type'];
-export type PlayerType = 'playerA' | 'playerB' | 'goalkeeper' | 'neutral';
-
-const PLAYER_TYPES: readonly ItemType[] = [
+const PLAYER_TYPES: readonly BoardItemType[] = [
   'playerA',
   'playerB',
   'goalkeeper',
   'neutral',
 ];
-const ROTATABLE_TYPES: readonly ItemType[] = [
+const ROTATABLE_TYPES: readonly BoardItemType[] = [
   'goal',
   'miniGoal',
   'mannequin',
@@ -95,7 +97,7 @@ export function createItemId(board: Board): string {
 }
 
 /** The lowest free number of the team, "X" prefixed for basketball defenders. Other types have a fixed label. */
-export function createItemLabel(board: Board, type: ItemType): string {
+export function createItemLabel(board: Board, type: BoardItemType): string {
   if (type === 'goalkeeper') {
     return 'GK';
   }

@@ -1,4 +1,4 @@
-import type { Board, BoardItem, Frame } from '../documents/types';
+import type { Board, BoardItem, Frame, LineStyle } from '../documents/types';
 import type { Point } from '../surfaces/geometry';
 import { aimLine } from './aimLine';
 import {
@@ -24,7 +24,6 @@ import {
   listMovementLines,
   requiresBall,
   setLineControl,
-  type LineStyle,
 } from './lines';
 import { resolveBoard } from './resolveBoard';
 import {
@@ -49,7 +48,10 @@ export interface NewLine {
 }
 
 /** Every point that a line of `lineStyle` can start from. A ball line can also start from a loose ball. */
-export function listSourceAnchors(frame: Frame, lineStyle: LineStyle): Anchor[] {
+export function listSourceAnchors(
+  frame: Frame,
+  lineStyle: LineStyle,
+): Anchor[] {
   const plan = planFrame(frame);
   const ballAnchors = [...plan.positions]
     .filter(

@@ -1,8 +1,6 @@
-import type { BoardItem } from '../documents/types';
+import type { BoardItem, LineStyle } from '../documents/types';
 import type { Point } from '../surfaces/geometry';
 import { getEndPoint, isSamePoint, roundPoint } from './items';
-
-export type LineStyle = NonNullable<BoardItem['lineStyle']>;
 
 /** A quadratic Bézier curve. A straight line has its control point halfway. */
 export interface Curve {

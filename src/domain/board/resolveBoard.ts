@@ -55,7 +55,9 @@ function hasSameFields(first: BoardItem, second: BoardItem): boolean {
 function reuseUnchanged(original: Frame, resolved: Frame): Frame {
   const items = resolved.items.map((item, index) => {
     const originalItem = original.items[index];
-    return originalItem && hasSameFields(originalItem, item) ? originalItem : item;
+    return originalItem && hasSameFields(originalItem, item)
+      ? originalItem
+      : item;
   });
   const isUnchanged =
     original.index === resolved.index &&

@@ -1,9 +1,5 @@
 import { suggestDurationMs } from '../board/frameEdits';
-import {
-  applyPlan,
-  planTransition,
-  type FramePlan,
-} from '../board/framePlan';
+import { applyPlan, planTransition, type FramePlan } from '../board/framePlan';
 import {
   findItem,
   isBall,

@@ -1,6 +1,6 @@
 import type { FramePlan } from '../board/framePlan';
-import { isBallLine, type LineStyle } from '../board/lines';
-import type { BoardItem } from '../documents/types';
+import { isBallLine } from '../board/lines';
+import type { BoardItem, LineStyle } from '../documents/types';
 
 /** A part of a transition, as shares of its duration from 0 to 1. */
 export interface Interval {
