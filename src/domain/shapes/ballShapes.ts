@@ -41,16 +41,15 @@ export function getCarriedBallOffset({ tokenRadius }: Viewport): Point {
 }
 
 function formatPanels(center: Point, radius: number): string {
-  const listCorners = (distance: number) =>
-    [0, 1, 2, 3, 4].map(index => ({
-      x: center.x + Math.sin(index * 0.4 * Math.PI) * distance,
-      y: center.y - Math.cos(index * 0.4 * Math.PI) * distance,
-    }));
-  const inner = listCorners(radius * 0.42);
-  const spokes = listCorners(radius).map((outer, index) =>
-    formatPolyline([inner[index], outer]),
+  const getCorner = (index: number, distance: number) => ({
+    x: center.x + Math.sin(index * 0.4 * Math.PI) * distance,
+    y: center.y - Math.cos(index * 0.4 * Math.PI) * distance,
+  });
+  const corners = [0, 1, 2, 3, 4].map(index => getCorner(index, radius * 0.42));
+  const spokes = corners.map((corner, index) =>
+    formatPolyline([corner, getCorner(index, radius)]),
   );
-  return formatPolygon(inner) + spokes.join('');
+  return formatPolygon(corners) + spokes.join('');
 }
 
 function formatSeams(center: Point, radius: number): string {

@@ -32,7 +32,7 @@ function createPen(center: Point, unit: number, degrees: number): Pen {
   });
   const transformPairs = (coordinates: number[]) =>
     coordinates.flatMap((x, index) =>
-      index % 2 === 0 ? [transform(x, coordinates[index + 1])] : [],
+      index % 2 === 0 ? [transform(x, coordinates[index + 1] ?? 0)] : [],
     );
   return {
     unit,

@@ -37,22 +37,26 @@ function measureCurve({ start, end, control }: ScreenLine) {
     x: (1 - t) ** 2 * start.x + 2 * t * (1 - t) * x + t ** 2 * end.x,
     y: (1 - t) ** 2 * start.y + 2 * t * (1 - t) * y + t ** 2 * end.y,
   });
-  const distances = [0];
-  for (let index = 1; index <= SAMPLE_COUNT; index += 1) {
-    const from = getPoint((index - 1) / SAMPLE_COUNT);
-    const to = getPoint(index / SAMPLE_COUNT);
-    distances.push(
-      distances[index - 1] + Math.hypot(to.x - from.x, to.y - from.y),
-    );
+  const sampleLengths: number[] = [];
+  for (let index = 0; index < SAMPLE_COUNT; index += 1) {
+    const from = getPoint(index / SAMPLE_COUNT);
+    const to = getPoint((index + 1) / SAMPLE_COUNT);
+    sampleLengths.push(Math.hypot(to.x - from.x, to.y - from.y));
   }
-  const locate: Locator = (distance, offset) => {
-    let index = 1;
-    while (index < SAMPLE_COUNT && distances[index] < distance) {
-      index += 1;
+  const findParameter = (distance: number) => {
+    let remaining = distance;
+    let t = 0;
+    for (const sampleLength of sampleLengths) {
+      if (remaining < sampleLength) {
+        return t + remaining / (sampleLength || 1) / SAMPLE_COUNT;
+      }
+      remaining -= sampleLength;
+      t += 1 / SAMPLE_COUNT;
     }
-    const sampleLength = distances[index] - distances[index - 1] || 1;
-    const fraction = (distance - distances[index - 1]) / sampleLength;
-    const t = (index - 1 + fraction) / SAMPLE_COUNT;
+    return 1;
+  };
+  const locate: Locator = (distance, offset) => {
+    const t = findParameter(distance);
     const point = getPoint(t);
     const angle = Math.atan2(
       (1 - t) * (y - start.y) + t * (end.y - y),
@@ -63,7 +67,8 @@ function measureCurve({ start, end, control }: ScreenLine) {
       y: point.y + Math.cos(angle) * offset,
     };
   };
-  return { length: distances[SAMPLE_COUNT], locate };
+  const length = sampleLengths.reduce((sum, value) => sum + value, 0);
+  return { length, locate };
 }
 
 /** Follows the curve with a few quadratic pieces, each through three of its points. */

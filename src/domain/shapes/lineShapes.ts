@@ -1,8 +1,8 @@
-import type { BoardItem } from '../documents/types';
+import type { BoardItem, LineStyle } from '../documents/types';
 import type { Point, SurfaceKind } from '../surfaces/geometry';
 import { projectPoint, type Viewport } from '../surfaces/viewport';
 import { buildLinePaths, type ScreenLine } from './linePaths';
-import { getLineNotation, type LineStyle } from './notation';
+import { getLineNotation } from './notation';
 import { getItemColor, getSurfacePalette, type PaletteName } from './palette';
 import { roundCoordinate } from './pathData';
 import { isPlayerItem } from './playerShapes';

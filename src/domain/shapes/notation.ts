@@ -1,7 +1,5 @@
-import type { BoardItem } from '../documents/types';
+import type { BoardItem, LineStyle } from '../documents/types';
 import type { SurfaceKind } from '../surfaces/geometry';
-
-export type LineStyle = NonNullable<BoardItem['lineStyle']>;
 
 export interface LineNotation {
   stroke: 'solid' | 'dashed' | 'wavy' | 'zigzag' | 'double';

@@ -1,11 +1,9 @@
-import type { BoardItem } from '../documents/types';
+import type { BoardItem, ItemColor } from '../documents/types';
 import type { SurfaceKind } from '../surfaces/geometry';
 import type { MarkingColor } from '../surfaces/markings/types';
 
 /** `print` is light on ink and tells every item apart in black and white. */
 export type PaletteName = 'screen' | 'print';
-
-export type ItemColor = NonNullable<BoardItem['color']>;
 
 export interface SurfacePalette extends Record<MarkingColor, string> {
   surround: string;

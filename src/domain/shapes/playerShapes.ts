@@ -16,7 +16,7 @@ import {
   estimateTextWidth,
   measurePlate,
   MIN_FONT_SIZE,
-  truncateText,
+  ellipsize,
 } from './textShapes';
 import type { Shape } from './types';
 
@@ -73,8 +73,8 @@ function splitLabel({ label = '', playerName }: BoardItem) {
   const isShort = characters.length <= MAX_BIB_LABEL_LENGTH;
   const name = playerName || (isShort ? '' : label.trim());
   return {
-    bibText: isShort ? characters.join('') : characters[0].toUpperCase(),
-    plateText: truncateText(name, MAX_NAME_LENGTH),
+    bibText: (isShort ? characters : characters.slice(0, 1)).join(''),
+    plateText: ellipsize(name, MAX_NAME_LENGTH),
   };
 }
 

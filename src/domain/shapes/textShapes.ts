@@ -1,5 +1,6 @@
 import type { Point } from '../surfaces/geometry';
 import type { Size } from '../surfaces/viewport';
+import { truncateText } from '../text';
 import type { PlateColors } from './palette';
 import { formatRoundedRectangle, roundCoordinate } from './pathData';
 import type { Shape, TextShape } from './types';
@@ -31,13 +32,10 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   );
 }
 
-export function truncateText(text: string, maxLength: number): string {
-  const characters = Array.from(text);
-  return characters.length > maxLength
-    ? `${characters
-        .slice(0, maxLength - 1)
-        .join('')
-        .trimEnd()}…`
+/** Shortens `text` to `maxLength`, ending in an ellipsis. */
+export function ellipsize(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? `${truncateText(text, maxLength - 1).trimEnd()}…`
     : text;
 }
 
@@ -46,9 +44,9 @@ export function wrapText(text: string, maxLength: number): string[] {
   const words = text.match(new RegExp(`\\S{1,${maxLength}}`, 'gu')) ?? [];
   const lines: string[] = [];
   for (const word of words) {
-    const lastIndex = lines.length - 1;
-    if (lastIndex >= 0 && lines[lastIndex].length + word.length < maxLength) {
-      lines[lastIndex] += ` ${word}`;
+    const lastLine = lines[lines.length - 1];
+    if (lastLine && lastLine.length + word.length < maxLength) {
+      lines[lines.length - 1] = `${lastLine} ${word}`;
     } else {
       lines.push(word);
     }

@@ -1,3 +1,5 @@
+import type { Size } from '../surfaces/viewport';
+
 /** Shapes are in screen points. An omitted `fill` or `stroke` is not painted. */
 interface ShapePaint {
   fill?: string;
@@ -34,3 +36,8 @@ export interface TextShape {
 }
 
 export type Shape = PathShape | CircleShape | TextShape;
+
+export interface Drawing {
+  size: Size;
+  shapes: readonly Shape[];
+}

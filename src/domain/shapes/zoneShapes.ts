@@ -2,7 +2,7 @@ import type { BoardItem } from '../documents/types';
 import { projectPoint, type Viewport } from '../surfaces/viewport';
 import { getItemColor, getSurfacePalette, type PaletteName } from './palette';
 import { formatRoundedRectangle } from './pathData';
-import { buildCenteredText, MIN_FONT_SIZE, truncateText } from './textShapes';
+import { buildCenteredText, MIN_FONT_SIZE, ellipsize } from './textShapes';
 import type { Shape } from './types';
 
 export function buildZoneShapes(
@@ -36,12 +36,7 @@ export function buildZoneShapes(
     const maxLength = Math.max(2, Math.floor(width / (fontSize * 0.58)));
     const position = { x: center.x, y: center.y - height / 2 + fontSize };
     shapes.push(
-      buildCenteredText(
-        truncateText(label, maxLength),
-        position,
-        fontSize,
-        ink,
-      ),
+      buildCenteredText(ellipsize(label, maxLength), position, fontSize, ink),
     );
   }
   return shapes;
