@@ -17,17 +17,11 @@ export function listTags(exercises: readonly { tags: string[] }[]): string[] {
     .map(usage => usage.tag);
 }
 
-/** Adds the tags in typed or pasted `text`, such as "Passing, #warm-up", skipping repeats. */
-export function addTags(tags: readonly string[], text: string): string[] {
-  const result = [...tags];
-  for (const part of text.split(/[,;\n\t]|(?:^|\s)#/)) {
-    const tag = collapseWhitespace(part);
-    const isRepeated = result.some(
-      other => other.toLowerCase() === tag.toLowerCase(),
-    );
-    if (tag !== '' && !isRepeated) {
-      result.push(tag);
-    }
-  }
-  return result;
+/** Returns the tags in typed or pasted `text`, such as "Passing, #warm-up", without repeats. */
+export function parseTags(text: string): string[] {
+  const tags = text.split(/[,;\r\n\t]|(?:^|\s)#/).map(collapseWhitespace);
+  const keys = tags.map(tag => tag.toLowerCase());
+  return tags.filter(
+    (tag, index) => tag !== '' && keys.indexOf(tag.toLowerCase()) === index,
+  );
 }
