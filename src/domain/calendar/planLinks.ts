@@ -1,0 +1,99 @@
+import type {
+  CalendarEvent,
+  MatchSetup,
+  TrainingSession,
+} from '../documents/types';
+import { toDateKey, type DateKey } from '../time';
+import type { EventType } from './eventTypes';
+
+/** What an event can link to. */
+export type Plan = TrainingSession | MatchSetup;
+export type PlanType = Plan['documentType'];
+
+export interface PlanReference {
+  documentType: PlanType;
+  id: string;
+}
+
+type LinkFields = Pick<CalendarEvent, 'type' | 'sessionId' | 'matchSetupId'>;
+
+export const PLAN_TYPES: Record<EventType, PlanType | undefined> = {
+  training: 'session',
+  game: 'matchSetup',
+  meeting: undefined,
+};
+
+export const PLAN_NOUNS: Record<PlanType, string> = {
+  session: 'session',
+  matchSetup: 'match day',
+};
+
+/** A link that does not suit the event's type is ignored. */
+export function getLinkedPlan(event: LinkFields): PlanReference | undefined {
+  const documentType = PLAN_TYPES[event.type];
+  const id = documentType === 'session' ? event.sessionId : event.matchSetupId;
+  return documentType && id ? { documentType, id } : undefined;
+}
+
+/** Returns `event` linked to the plan `planId` of its type, or to none. */
+export function setLinkedPlan<Event extends LinkFields>(
+  event: Event,
+  planId: string | undefined,
+): Event {
+  return {
+    ...event,
+    sessionId: event.type === 'training' ? planId : undefined,
+    matchSetupId: event.type === 'game' ? planId : undefined,
+  };
+}
+
+/** Returns the events that link `planId`, earliest first. Conflict copies do not count. */
+export function findLinkedEvents(
+  events: readonly CalendarEvent[],
+  planId: string,
+): CalendarEvent[] {
+  return events
+    .filter(
+      event =>
+        (event.sessionId === planId || event.matchSetupId === planId) &&
+        !event.conflictSourceId,
+    )
+    .sort(
+      (first, second) => Date.parse(first.start) - Date.parse(second.start),
+    );
+}
+
+export interface PlanDateChange extends PlanReference {
+  date: DateKey;
+}
+
+/**
+ * Returns the plans that follow their event when `changedEvents` are saved over
+ * `storedEvents`: those whose only event moved to another date or is newly linked.
+ */
+export function listPlanDateChanges(
+  storedEvents: readonly CalendarEvent[],
+  changedEvents: readonly CalendarEvent[],
+): PlanDateChange[] {
+  const storedById = new Map(storedEvents.map(event => [event.id, event]));
+  const savedById = new Map(storedById);
+  changedEvents.forEach(event => savedById.set(event.id, event));
+  const savedEvents = [...savedById.values()];
+
+  return changedEvents.flatMap(event => {
+    const plan = getLinkedPlan(event);
+    if (!plan) {
+      return [];
+    }
+    const date = toDateKey(event.start);
+    const stored = storedById.get(event.id);
+    const isUnchanged =
+      stored !== undefined &&
+      getLinkedPlan(stored)?.id === plan.id &&
+      toDateKey(stored.start) === date;
+    const isShared = findLinkedEvents(savedEvents, plan.id).some(
+      linkedEvent => linkedEvent.id !== event.id,
+    );
+    return isUnchanged || isShared ? [] : [{ ...plan, date }];
+  });
+}
