@@ -57,6 +57,7 @@ module.exports = {
       ...common,
       displayName: 'server',
       testMatch: ['**/*.server.test.ts'],
+      testEnvironment: '<rootDir>/test/setup/ApiServerEnvironment.ts',
     },
   ],
 };

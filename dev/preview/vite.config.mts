@@ -1,8 +1,7 @@
 import { transformAsync } from '@babel/core';
-import { resolve } from 'node:path';
 import { defineConfig, type Rolldown } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { printPdfPlugin } from './printPdfPlugin.ts';
+import { printPdfPlugin } from './printPdfPlugin.mts';
 
 const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
 
@@ -24,7 +23,6 @@ const compileSortablesWorklets: Rolldown.Plugin = {
 
 export default defineConfig({
   root: import.meta.dirname,
-  cacheDir: resolve(import.meta.dirname, '../../.cache/vite'),
   envPrefix: 'CHALKLINE_',
   plugins: [rnw({ babel: { plugins: [WORKLETS_PLUGIN] } }), printPdfPlugin()],
   optimizeDeps: {

@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium(): string {
+/** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
+export function findChromium(): string {
   const searchDirectories = (process.env.PATH ?? '').split(delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -16,8 +17,4 @@ function findChromium(): string {
     );
   }
   return executablePath;
-}
-
-export function getChromiumLaunchOptions() {
-  return { executablePath: findChromium() };
 }

@@ -1,19 +1,17 @@
 import { chromium } from '@playwright/test';
 import { json } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
-import { PAGE_MARGIN_POINTS } from '../../src/services/pdf/paperSizes.ts';
-import type { PdfRequest } from '../../src/services/pdf/types.ts';
-import { getChromiumLaunchOptions } from '../scripts/chromium.ts';
+import type { PrintRequest } from './requestPdf.ts';
 
-async function printPdf({ html, paperSize }: PdfRequest): Promise<Buffer> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+async function printPdf({ html, paperSize, marginPoints }: PrintRequest): Promise<Buffer> {
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
   try {
     const page = await browser.newPage({
       offline: true,
       javaScriptEnabled: false,
     });
     await page.setContent(html);
-    const margin = `${PAGE_MARGIN_POINTS / 72}in`;
+    const margin = `${marginPoints / 72}in`;
     return await page.pdf({
       format: paperSize,
       margin: { top: margin, right: margin, bottom: margin, left: margin },
@@ -26,7 +24,7 @@ async function printPdf({ html, paperSize }: PdfRequest): Promise<Buffer> {
 
 const handleRequest: Connect.NextHandleFunction = (request, response, next) => {
   json(request)
-    .then(body => printPdf(body as PdfRequest))
+    .then(body => printPdf(body as PrintRequest))
     .then(pdf => response.setHeader('Content-Type', 'application/pdf').end(pdf))
     .catch(next);
 };

@@ -1,0 +1,51 @@
+import { join } from 'node:path';
+import { findChromium } from './chromium';
+import {
+  CACHE_DIRECTORY,
+  createPackageCommand,
+  findFreePort,
+  runCommand,
+  startServer,
+  type Command,
+  type RunningServer,
+} from './processes';
+
+function createViteCommand(args: string[], serverUrl: string): Command {
+  return {
+    ...createPackageCommand('vite', [
+      ...args,
+      '--config=dev/preview/vite.config.mts',
+      '--mode=development',
+      '--logLevel=warn',
+    ]),
+    env: { CHALKLINE_SERVER_URL: serverUrl, CHROMIUM_PATH: findChromium(), NODE_ENV: 'development' },
+  };
+}
+
+function getListenArgs(port: number): string[] {
+  return ['--host=127.0.0.1', `--port=${port}`, '--strictPort'];
+}
+
+/** Serves the preview from source, with hot reloading. */
+export function startLivePreview(
+  port: number,
+  serverUrl: string,
+): Promise<RunningServer> {
+  const command = createViteCommand(getListenArgs(port), serverUrl);
+  return startServer(command, { port, readyPath: '/', isVerbose: true });
+}
+
+/** Bundles the preview, with React's development warnings, and serves it. */
+export async function startBundledPreview(
+  name: string,
+  serverUrl: string,
+): Promise<RunningServer> {
+  const outputArg = `--outDir=${join(CACHE_DIRECTORY, `preview-${name}`)}`;
+  await runCommand(createViteCommand(['build', outputArg], serverUrl));
+  const port = await findFreePort();
+  const args = ['preview', outputArg, ...getListenArgs(port)];
+  return startServer(createViteCommand(args, serverUrl), {
+    port,
+    readyPath: '/',
+  });
+}
