@@ -79,13 +79,14 @@ export function resolveSession<Planned extends PlannedExercise>(
   return resolved;
 }
 
-/** Returns the series and repetitions that `resolvedEntry` follows, or undefined if it is one block of time. */
+/** Returns the series and repetitions that an entry follows, or undefined if it is one block of time. */
 export function getIntervalTiming({
   entry,
   exercise,
-}: ResolvedEntry): ExerciseTiming | undefined {
+}: Partial<Pick<ResolvedEntry, 'entry' | 'exercise'>>):
+  ExerciseTiming | undefined {
   const hasFixedDuration =
-    entry.durationMin !== undefined ||
+    entry?.durationMin !== undefined ||
     exercise?.manualDurationMin !== undefined;
   return hasFixedDuration || exercise?.workSec === 0 ? undefined : exercise;
 }

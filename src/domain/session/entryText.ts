@@ -1,0 +1,36 @@
+import { getIntensityLabel } from '../exercise/intensity';
+import type { ExerciseTiming } from '../exercise/timing';
+import { formatClock } from '../time';
+import { getIntervalTiming, type ResolvedEntry } from './resolveSession';
+
+/** Formats 45 as "45 s", 120 as "2 min" and 90 as "1:30". */
+export function formatSeconds(seconds: number): string {
+  if (seconds < 60) {
+    return `${seconds} s`;
+  }
+  return seconds % 60 === 0 ? `${seconds / 60} min` : formatClock(seconds);
+}
+
+/** Formats "3 × 4 · 30 s work · 15 s rest". */
+export function formatIntervals(timing: ExerciseTiming): string {
+  const { series, reps, workSec, restSec } = timing;
+  const hasRest = restSec > 0 && series * reps > 1;
+  return [
+    `${series} × ${reps}`,
+    `${formatSeconds(workSec)} work`,
+    ...(hasRest ? [`${formatSeconds(restSec)} rest`] : []),
+  ].join(' · ');
+}
+
+/** Formats the line under an entry's title, such as "3 × 4 · Light". */
+export function formatEntrySummary(resolvedEntry: ResolvedEntry): string {
+  const { exercise } = resolvedEntry;
+  if (!exercise) {
+    return '';
+  }
+  const timing = getIntervalTiming(resolvedEntry);
+  return [
+    timing ? `${timing.series} × ${timing.reps}` : 'Continuous',
+    ...(exercise.intensity ? [getIntensityLabel(exercise.intensity)] : []),
+  ].join(' · ');
+}
