@@ -8,6 +8,13 @@ const [services] = await Promise.all([createPreviewServices(), loadFonts()]);
 
 window.chalkline = { ...services, setFontScale };
 
+// `?link=chalkline://...` acts as a launch from that link.
+const launchUrl = new URLSearchParams(window.location.search).get('link');
+if (launchUrl) {
+  services.links.receiveUrl(launchUrl);
+  window.history.replaceState(null, '', '/');
+}
+
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
 );

@@ -3,8 +3,14 @@ import { json } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
 import type { PrintRequest } from './requestPdf.ts';
 
-async function printPdf({ html, paperSize, marginPoints }: PrintRequest): Promise<Buffer> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+async function printPdf({
+  html,
+  paperSize,
+  marginPoints,
+}: PrintRequest): Promise<Buffer> {
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH,
+  });
   try {
     const page = await browser.newPage({
       offline: true,

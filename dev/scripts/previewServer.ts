@@ -18,7 +18,11 @@ function createViteCommand(args: string[], serverUrl: string): Command {
       '--mode=development',
       '--logLevel=warn',
     ]),
-    env: { CHALKLINE_SERVER_URL: serverUrl, CHROMIUM_PATH: findChromium(), NODE_ENV: 'development' },
+    env: {
+      CHALKLINE_SERVER_URL: serverUrl,
+      CHROMIUM_PATH: findChromium(),
+      NODE_ENV: 'development',
+    },
   };
 }
 

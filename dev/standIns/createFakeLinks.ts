@@ -1,3 +1,4 @@
+import { createBufferedEmitter } from '../../src/services/createBufferedEmitter';
 import type { LinkService } from '../../src/services/links/types';
 
 export const APP_SETTINGS_URL = 'app-settings:';
@@ -5,10 +6,13 @@ export const APP_SETTINGS_URL = 'app-settings:';
 export interface FakeLinks extends LinkService {
   /** Every URL opened so far. The system settings appear as APP_SETTINGS_URL. */
   openedUrls: string[];
+  /** Acts as the system opening the app with `url`. */
+  receiveUrl(url: string): void;
 }
 
 export function createFakeLinks(onOpen?: (url: string) => void): FakeLinks {
   const openedUrls: string[] = [];
+  const incomingUrls = createBufferedEmitter<string>();
 
   async function openUrl(url: string) {
     openedUrls.push(url);
@@ -18,6 +22,8 @@ export function createFakeLinks(onOpen?: (url: string) => void): FakeLinks {
   return {
     openedUrls,
     openUrl,
+    receiveUrl: incomingUrls.emit,
+    onIncomingUrl: incomingUrls.subscribe,
     openAppSettings: () => openUrl(APP_SETTINGS_URL),
   };
 }

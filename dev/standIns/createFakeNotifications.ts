@@ -1,4 +1,4 @@
-import { createPressDispatcher } from '../../src/services/notifications/createPressDispatcher';
+import { createPressEmitters } from '../../src/services/notifications/createPressEmitters';
 import { selectSchedulable } from '../../src/services/notifications/selectSchedulable';
 import type {
   NotificationGroup,
@@ -17,13 +17,13 @@ export interface FakeNotifications extends NotificationService {
 }
 
 export function createFakeNotifications(): FakeNotifications {
-  const { dispatchPress, onPress } = createPressDispatcher();
+  const pressEmitters = createPressEmitters();
   const fake: FakeNotifications = {
     permission: 'undetermined',
     promptAnswer: 'granted',
     scheduled: { eventReminders: [], runTimer: [] },
-    press: (group, data) => dispatchPress({ group, data }),
-    onPress,
+    press: (group, data) => pressEmitters[group].emit(data),
+    onPress: (group, listener) => pressEmitters[group].subscribe(listener),
     getPermission: async () => fake.permission,
     async requestPermission() {
       if (fake.permission === 'undetermined') {

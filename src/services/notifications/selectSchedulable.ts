@@ -2,8 +2,8 @@ import type { NotificationGroup, ScheduledNotification } from './types';
 
 /** The sum stays within Android's limit of 50 pending triggers; iOS allows 64. */
 export const MAX_PENDING_COUNTS: Record<NotificationGroup, number> = {
-  eventReminders: 25,
-  runTimer: 25,
+  eventReminders: 30,
+  runTimer: 20,
 };
 
 /** Returns the earliest notifications after `now` that fit the group's limit. */

@@ -2,6 +2,8 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationGroup = 'eventReminders' | 'runTimer';
 
+export type NotificationData = Record<string, string>;
+
 export interface ScheduledNotification {
   /** Unique within its group. */
   id: string;
@@ -10,12 +12,7 @@ export interface ScheduledNotification {
   /** Milliseconds since the Unix epoch. */
   triggerAt: number;
   /** Passed to the `onPress` listeners. */
-  data: Record<string, string>;
-}
-
-export interface NotificationPress {
-  group: NotificationGroup;
-  data: Record<string, string>;
+  data: NotificationData;
 }
 
 export interface NotificationService {
@@ -37,6 +34,6 @@ export interface NotificationService {
    */
   onPress(
     group: NotificationGroup,
-    listener: (data: Record<string, string>) => void,
+    listener: (data: NotificationData) => void,
   ): () => void;
 }
