@@ -1,0 +1,139 @@
+import type { CalendarEvent } from '../documents/types';
+import { toDateKey, type DateKey } from '../time';
+import {
+  addDays,
+  countDaysBetween,
+  getWeekday,
+  listDates,
+  moveRangeToDate,
+  parseRange,
+  serializeRange,
+} from './dates';
+import { getLinkedPlan, setLinkedPlan } from './planLinks';
+
+/** The most days between the first date of a series and its `untilDate`. */
+export const MAX_RECURRENCE_DAYS = 366;
+
+export interface WeeklyRule {
+  /** 0 is Sunday. */
+  weekdays: number[];
+  /** Inclusive. */
+  untilDate: DateKey;
+}
+
+export type RecurrenceScope = 'single' | 'following';
+
+export function listOccurrenceDates(
+  firstDate: DateKey,
+  { weekdays, untilDate }: WeeklyRule,
+): DateKey[] {
+  const dayCount = countDaysBetween(firstDate, untilDate);
+  if (dayCount > MAX_RECURRENCE_DAYS) {
+    throw new RangeError(
+      `day count ${dayCount} exceeds MAX_RECURRENCE_DAYS ${MAX_RECURRENCE_DAYS}`,
+    );
+  }
+  return listDates(firstDate, Math.max(dayCount + 1, 0)).filter(date =>
+    weekdays.includes(getWeekday(date)),
+  );
+}
+
+/**
+ * Returns one event for each date of `rule`, at the wall-clock times of `event`.
+ * The first keeps the id and the plan of `event`; the others are new and unlinked.
+ */
+export function expandRecurrence(
+  event: CalendarEvent,
+  rule: WeeklyRule,
+  createId: () => string,
+): CalendarEvent[] {
+  const recurrenceId = createId();
+  const range = parseRange(event);
+  return listOccurrenceDates(toDateKey(event.start), rule).map(
+    (date, index) => {
+      const occurrence = {
+        ...event,
+        ...serializeRange(moveRangeToDate(range, date)),
+        recurrenceId,
+      };
+      return index === 0
+        ? occurrence
+        : {
+            ...setLinkedPlan(occurrence, undefined),
+            id: createId(),
+            version: 0,
+            conflictSourceId: undefined,
+          };
+    },
+  );
+}
+
+/** Returns the later events of the series of `event`. Conflict copies are in no series. */
+export function findFollowingEvents(
+  events: readonly CalendarEvent[],
+  event: CalendarEvent,
+): CalendarEvent[] {
+  if (!event.recurrenceId || event.conflictSourceId) {
+    return [];
+  }
+  const startMs = Date.parse(event.start);
+  return events.filter(
+    other =>
+      other.recurrenceId === event.recurrenceId &&
+      other.id !== event.id &&
+      !other.conflictSourceId &&
+      Date.parse(other.start) >= startMs,
+  );
+}
+
+/**
+ * Applies the difference between `original` and `edited` to a later `occurrence`.
+ * Fields that the edit left alone keep the occurrence's own values, as does its plan.
+ */
+export function applySeriesEdit(
+  occurrence: CalendarEvent,
+  original: CalendarEvent,
+  edited: CalendarEvent,
+): CalendarEvent {
+  function pickValue<Key extends keyof CalendarEvent>(key: Key) {
+    const isEdited = (edited[key] ?? '') !== (original[key] ?? '');
+    return isEdited ? edited[key] : occurrence[key];
+  }
+  const type = pickValue('type');
+  const isTeamEdited =
+    edited.teamId !== original.teamId ||
+    (!edited.teamId && (edited.team ?? '') !== (original.team ?? ''));
+  const { team, teamId } = isTeamEdited ? edited : occurrence;
+  return setLinkedPlan(
+    {
+      ...occurrence,
+      ...getOccurrenceTimes(occurrence, original, edited),
+      type,
+      team,
+      teamId,
+      title: pickValue('title'),
+      location: pickValue('location'),
+      notes: pickValue('notes'),
+    },
+    type === occurrence.type ? getLinkedPlan(occurrence)?.id : undefined,
+  );
+}
+
+function getOccurrenceTimes(
+  occurrence: CalendarEvent,
+  original: CalendarEvent,
+  edited: CalendarEvent,
+) {
+  const isMoved =
+    Date.parse(edited.start) !== Date.parse(original.start) ||
+    Date.parse(edited.end) !== Date.parse(original.end);
+  if (!isMoved) {
+    return { start: occurrence.start, end: occurrence.end };
+  }
+  const dayOffset = countDaysBetween(
+    toDateKey(original.start),
+    toDateKey(edited.start),
+  );
+  const date = addDays(toDateKey(occurrence.start), dayOffset);
+  return serializeRange(moveRangeToDate(parseRange(edited), date));
+}
