@@ -1,3 +1,4 @@
+import { isPlayer } from '../board/items';
 import type { BoardItem } from '../documents/types';
 import { calculateAreaPerPlayer, type Point } from '../surfaces/geometry';
 import {
@@ -8,7 +9,6 @@ import {
 import { getCarriedBallOffset } from './ballShapes';
 import { buildLineShapes } from './lineShapes';
 import { getSurfacePalette, type PaletteName } from './palette';
-import { isPlayerItem } from './playerShapes';
 import { buildSurfaceShapes } from './surfaceShapes';
 import { buildCenteredText } from './textShapes';
 import { buildTokenShapes } from './tokenShapes';
@@ -69,10 +69,7 @@ export function buildGridCaptionShapes(
   if (geometry.view !== 'grid' || fontSize < MIN_CAPTION_FONT_SIZE) {
     return [];
   }
-  const area = calculateAreaPerPlayer(
-    geometry,
-    items.filter(isPlayerItem).length,
-  );
+  const area = calculateAreaPerPlayer(geometry, items.filter(isPlayer).length);
   const areaText = area === undefined ? '' : ` · ${area} m² per player`;
   const bottomEdge = projectMeters(
     viewport,

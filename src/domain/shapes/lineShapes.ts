@@ -1,3 +1,4 @@
+import { isPlayer } from '../board/items';
 import type { BoardItem, LineStyle } from '../documents/types';
 import type { Point, SurfaceKind } from '../surfaces/geometry';
 import { projectPoint, type Viewport } from '../surfaces/viewport';
@@ -5,7 +6,6 @@ import { buildLinePaths, type ScreenLine } from './linePaths';
 import { getLineNotation } from './notation';
 import { getItemColor, getSurfacePalette, type PaletteName } from './palette';
 import { roundCoordinate } from './pathData';
-import { isPlayerItem } from './playerShapes';
 import type { Shape } from './types';
 
 export interface LinePaint {
@@ -61,7 +61,7 @@ function measureTrim(
   attachedItem: BoardItem | undefined,
   viewport: Viewport,
 ): number {
-  if (!attachedItem || !isPlayerItem(attachedItem)) {
+  if (!attachedItem || !isPlayer(attachedItem)) {
     return 0;
   }
   const center = projectPoint(viewport, attachedItem);

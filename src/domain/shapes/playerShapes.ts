@@ -35,7 +35,6 @@ const BIB_COLORS = {
 };
 
 type PlayerType = keyof typeof BIB_COLORS;
-type PlayerItem = BoardItem & { type: PlayerType };
 
 /** Dark, hollow, mid-tone and dashed stay distinct without color. */
 const PRINT_BIBS: Record<PlayerType, Bib> = {
@@ -51,18 +50,16 @@ const NAME_FONT_RATIO = 0.74;
 const NAME_OFFSET_RATIO = 1.78;
 const MIN_SHADOW_RADIUS = 10;
 
-export function isPlayerItem(item: BoardItem): item is PlayerItem {
-  return item.type in BIB_COLORS;
-}
-
-function getBib(player: PlayerItem, paletteName: PaletteName): Bib {
+function getBib(
+  type: PlayerType,
+  player: BoardItem,
+  paletteName: PaletteName,
+): Bib {
   const isPrint = paletteName === 'print';
   if (isPrint && !player.color) {
-    return PRINT_BIBS[player.type];
+    return PRINT_BIBS[type];
   }
-  const fill = player.color
-    ? ITEM_COLORS[player.color]
-    : BIB_COLORS[player.type];
+  const fill = player.color ? ITEM_COLORS[player.color] : BIB_COLORS[type];
   const border = isPrint || fill === WHITE ? NAVY : WHITE;
   return { fill, border, text: getLabelColor(fill) };
 }
@@ -91,13 +88,14 @@ export function getPlayerExtent(player: BoardItem, radius: number): number {
 }
 
 export function buildPlayerShapes(
-  player: PlayerItem,
+  type: PlayerType,
+  player: BoardItem,
   center: Point,
   radius: number,
   paletteName: PaletteName,
 ): Shape[] {
   const { x, y } = center;
-  const bib = getBib(player, paletteName);
+  const bib = getBib(type, player, paletteName);
   const { bibText, plateText } = splitLabel(player);
   const shapes: Shape[] = [];
   if (paletteName === 'screen' && radius >= MIN_SHADOW_RADIUS) {

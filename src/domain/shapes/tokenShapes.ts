@@ -4,11 +4,7 @@ import type { Viewport } from '../surfaces/viewport';
 import { buildBallShapes } from './ballShapes';
 import { buildEquipmentShapes, getEquipmentExtent } from './equipmentShapes';
 import { getPlateColors, ITEM_COLORS, type PaletteName } from './palette';
-import {
-  buildPlayerShapes,
-  getPlayerExtent,
-  isPlayerItem,
-} from './playerShapes';
+import { buildPlayerShapes, getPlayerExtent } from './playerShapes';
 import { buildPlateShapes, measurePlate, wrapText } from './textShapes';
 import type { Shape } from './types';
 
@@ -30,10 +26,18 @@ export function buildTokenShapes(
   center: Point = { x: 0, y: 0 },
 ): Shape[] {
   const { geometry, tokenRadius } = viewport;
-  if (isPlayerItem(item)) {
-    return buildPlayerShapes(item, center, tokenRadius, paletteName);
-  }
   switch (item.type) {
+    case 'playerA':
+    case 'playerB':
+    case 'goalkeeper':
+    case 'neutral':
+      return buildPlayerShapes(
+        item.type,
+        item,
+        center,
+        tokenRadius,
+        paletteName,
+      );
     case 'ball':
       return buildBallShapes(
         geometry.kind,

@@ -53,6 +53,11 @@ const KIND_BY_HOCKEY_VARIANT = {
   ice: 'iceHockey',
 } as const;
 
+/** The size that the rules give the surface, whatever the view. */
+export function getStandardDimensions(kind: SurfaceKind): SurfaceDimensions {
+  return DIMENSIONS_BY_KIND[kind];
+}
+
 export function getSurfaceKind(sport: Sport, surface?: Surface): SurfaceKind {
   return sport === 'hockey'
     ? KIND_BY_HOCKEY_VARIANT[surface?.variant ?? 'field']
