@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+import { RUN_CONTROL_HEIGHT } from './RunControls';
+
+/** Longer than a raindrop's touch. */
+const HOLD_DURATION_MS = 1200;
+
+/** Fills while it is held, and unlocks when it is full. A screen reader activates it directly. */
+export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
+  const styles = useStyles();
+  const progress = useSharedValue(0);
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: progress.get() }],
+  }));
+
+  function startFilling() {
+    progress.set(
+      withTiming(1, {
+        duration: HOLD_DURATION_MS,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }
+
+  return (
+    <Touchable
+      label="Hold to unlock"
+      delayLongPress={HOLD_DURATION_MS}
+      onPressIn={startFilling}
+      onPressOut={() => progress.set(withTiming(0))}
+      onLongPress={() => onUnlock()}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={() => onUnlock()}
+      style={styles.button}
+    >
+      <Animated.View style={[styles.fill, fillStyle]} />
+      <Icon icon={Lock} size={22} color="onNavy" />
+      <Text variant="heading" color="onNavy" maxFontSizeMultiplier={1.3}>
+        Hold to unlock
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    height: RUN_CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: colors.onNavySecondary,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  fill: {
+    position: 'absolute',
+    inset: 0,
+    transformOrigin: 'left',
+    backgroundColor: colors.teamA,
+  },
+}));
