@@ -33,6 +33,11 @@ export function isLine(item: BoardItem): boolean {
   return item.type === 'line';
 }
 
+/** True for an item with one position. Lines and zones have two. */
+export function isToken(item: BoardItem): boolean {
+  return item.type !== 'line' && item.type !== 'zone';
+}
+
 export function isGoal(item: BoardItem): boolean {
   return item.type === 'goal' || item.type === 'miniGoal';
 }

@@ -66,7 +66,8 @@ export function listSourceAnchors(
 
 /**
  * Lines play in array order, so a new one normally goes last. From the token itself, a
- * movement replaces the player's path, and a carrier's first pass precedes their run.
+ * movement replaces the player's path, and a first pass precedes the passer's run
+ * unless that run leads to the ball.
  */
 function insertLine(
   items: BoardItem[],
@@ -83,11 +84,11 @@ function insertLine(
   if (!isBallLine(line)) {
     return [...before, line, ...after.filter(item => !path.includes(item))];
   }
-  const isCarrier = items.some(item => item.carrierItemId === source.itemId);
+  const isReceiver = items.some(item => item.targetItemId === source.itemId);
   const hasUsedBall = items.some(
     item => item.sourceItemId === source.itemId && requiresBall(item),
   );
-  return isCarrier && !hasUsedBall
+  return !isReceiver && !hasUsedBall
     ? [...before, line, ...after]
     : [...items, line];
 }

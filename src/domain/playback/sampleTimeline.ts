@@ -1,5 +1,5 @@
 import { getCurvePoint } from '../board/lines';
-import type { Pose, TimeRange, Track } from './types';
+import type { Pose, Timeline, TimeRange, Track } from './types';
 
 /** The last range that has started at `timeMs`. */
 function findStartedRange<Range extends TimeRange>(
@@ -57,4 +57,15 @@ export function findFrameIndex(
     index += 1;
   }
   return index;
+}
+
+/** The time of the nearest frame, or of the end, after (`direction` 1) or before (-1) `timeMs`. */
+export function findStepTimeMs(
+  { frameTimesMs, durationMs }: Timeline,
+  timeMs: number,
+  direction: 1 | -1,
+): number {
+  return direction === 1
+    ? Math.min(durationMs, ...frameTimesMs.filter(frameMs => frameMs > timeMs))
+    : Math.max(0, ...frameTimesMs.filter(frameMs => frameMs < timeMs));
 }
