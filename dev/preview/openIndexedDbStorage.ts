@@ -8,7 +8,9 @@ const STORE_NAME = 'entries';
  * Synchronous storage that reads from memory and writes through to IndexedDB.
  * localStorage holds about 5 MB, and ten seasons of documents are about 25 MB.
  */
-export async function openIndexedDbStorage(databaseName: string) {
+export async function openIndexedDbStorage(
+  databaseName: string,
+): Promise<KeyValueStorage> {
   const database = await openDB(databaseName, 1, {
     upgrade: created =>
       created.createObjectStore(STORE_NAME, { keyPath: 'key' }),
@@ -20,8 +22,7 @@ export async function openIndexedDbStorage(databaseName: string) {
   );
   const changedKeys = new Set<string>();
 
-  /** Resolves when every change made so far is in IndexedDB. */
-  function flush(): Promise<void> {
+  function flush() {
     const transaction = database.transaction(STORE_NAME, 'readwrite');
     for (const key of changedKeys) {
       const value = memory.getString(key);
@@ -32,7 +33,6 @@ export async function openIndexedDbStorage(databaseName: string) {
     changedKeys.clear();
     // An explicit commit completes even if the page unloads first.
     transaction.commit();
-    return transaction.done;
   }
 
   function markChanged(key: string) {
@@ -42,7 +42,7 @@ export async function openIndexedDbStorage(databaseName: string) {
     changedKeys.add(key);
   }
 
-  const storage: KeyValueStorage = {
+  return {
     ...memory,
     set(key, value) {
       memory.set(key, value);
@@ -53,5 +53,4 @@ export async function openIndexedDbStorage(databaseName: string) {
       markChanged(key);
     },
   };
-  return { ...storage, flush };
 }
