@@ -213,7 +213,7 @@ export const FORMATIONS_BY_KIND: Record<
     defineSet(
       'attack',
       'Power play 1-3-1',
-      'D 21 0 | LW 13.5 -10 | C 13 0 | RW 13.5 10 | F 8 0',
+      'D 21 0 | LW 13.5 -10 | C 15.5 0 | RW 13.5 10 | F 9.5 0',
     ),
     defineSet(
       'attack',

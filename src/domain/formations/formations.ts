@@ -120,7 +120,7 @@ function getDepthRange(
     return [0.21, 0.66];
   }
   if (view === 'half') {
-    return team === 'playerA' ? [0.49, 0.79] : [0.13, 0.43];
+    return team === 'playerA' ? [0.475, 0.755] : [0.17, 0.45];
   }
   return [0.18, 0.45];
 }

@@ -71,7 +71,7 @@ function buildCone(pen: Pen, color: string): Shape[] {
 
 function buildPole(pen: Pen, color: string): Shape[] {
   return [
-    buildSolid(pen, pen.formatDot(0, 0.68, 0.26), NAVY),
+    buildSolid(pen, pen.formatDot(0, 0.68, 0.26), color),
     ...buildRods(pen, pen.formatLine(0, 0.66, 0, -0.9), color),
   ];
 }

@@ -77,10 +77,15 @@ export function buildGridCaptionShapes(
       ? { x: length, y: 0 }
       : { x: length / 2, y: -width / 2 },
   );
+  // The caption clears a player who stands on the line, and is left out of a crop that would cut it.
+  const y = bottomEdge.y + tokenRadius + fontSize * 0.6;
+  if (y + fontSize * 0.5 > viewport.height) {
+    return [];
+  }
   return [
     buildCenteredText(
       `${length} × ${width} m${areaText}`,
-      { x: bottomEdge.x, y: bottomEdge.y + fontSize * 1.3 },
+      { x: bottomEdge.x, y },
       fontSize,
       getSurfacePalette(geometry.kind, paletteName).ink,
     ),

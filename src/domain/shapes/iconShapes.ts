@@ -42,7 +42,7 @@ export function buildIconShapes(
     const lineStyle = iconItem.lineStyle ?? 'pass';
     const line = {
       start: { x: side * 0.12, y: side * 0.88 },
-      end: { x: side * 0.84, y: side * 0.16 },
+      end: { x: side * 0.8, y: side * 0.2 },
     };
     const paint = getLinePaint(kind, lineStyle, side * 0.42);
     const { color } = getLinePaint('football', lineStyle, side);

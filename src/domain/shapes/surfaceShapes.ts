@@ -2,7 +2,11 @@ import { createBox, mirrorEnds, type Figure } from '../surfaces/figures';
 import { GOAL_DIMENSIONS } from '../surfaces/goals';
 import { getBoundary, getMarkings } from '../surfaces/markings';
 import type { MarkingLayer } from '../surfaces/markings/types';
-import { projectMeters, type Viewport } from '../surfaces/viewport';
+import {
+  getViewBounds,
+  projectMeters,
+  type Viewport,
+} from '../surfaces/viewport';
 import {
   getSurfacePalette,
   type PaletteName,
@@ -117,6 +121,31 @@ function buildGoalShapes(viewport: Viewport, palette: SurfacePalette): Shape[] {
   ];
 }
 
+/** Dims what a tall viewport shows beyond the half view, where no item can go. */
+function buildOutOfViewShapes(
+  viewport: Viewport,
+  palette: SurfacePalette,
+): Shape[] {
+  const { geometry, orientation, width, height } = viewport;
+  const axis = orientation === 'portrait' ? 'y' : 'x';
+  const edge = projectMeters(viewport, {
+    x: getViewBounds(geometry).maxX,
+    y: 0,
+  })[axis];
+  const end = axis === 'y' ? height : width;
+  if (geometry.view !== 'half' || end - edge < viewport.tokenRadius * 3) {
+    return [];
+  }
+  return [
+    {
+      kind: 'path',
+      d: formatBand(viewport, axis, edge, end),
+      fill: palette.surround,
+      opacity: 0.8,
+    },
+  ];
+}
+
 /** The ground, markings and goals, covering the whole viewport. */
 export function buildSurfaceShapes(
   viewport: Viewport,
@@ -143,5 +172,6 @@ export function buildSurfaceShapes(
       buildLayerShape(viewport, layer, palette),
     ),
     ...buildGoalShapes(viewport, palette),
+    ...buildOutOfViewShapes(viewport, palette),
   ];
 }

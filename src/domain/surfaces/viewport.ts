@@ -242,6 +242,7 @@ export function createCroppedViewport(
     Math.min(maxScale, calculateFitScale(content, innerSize, candidate));
   // Boards are drawn in portrait, so a crop turns only when that gains much.
   const orientation =
+    geometry.view !== 'half' &&
     calculateScale('landscape') > calculateScale('portrait') * 1.3
       ? 'landscape'
       : 'portrait';

@@ -45,7 +45,7 @@ export const BASKETBALL_TEMPLATES: ExerciseTemplate[] = [
         lines: [
           ['dribble', 'a1', [7.6, 4.6], [11.4, 3.6]],
           ['run', 'a5', [3.8, -0.6], [6.4, -0.9]],
-          ['run', 'bX5', [6.2, 3.4]],
+          ['run', 'bX5', [5.6, 4.6]],
           ['run', 'bX1', [9.6, 2.4], [11, 0]],
         ],
       },

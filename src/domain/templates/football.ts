@@ -114,9 +114,8 @@ export const FOOTBALL_TEMPLATES: ExerciseTemplate[] = [
         ],
       },
       {
-        note: '6 adjusts the angle, and 8 splits the defenders.',
+        note: '8 splits the defenders while 10 moves across to support.',
         lines: [
-          ['run', 'a6', [5.6, -6]],
           ['pass', 'a8', 'a6'],
           ['run', 'a10', [12, -2.5]],
         ],

@@ -36,8 +36,8 @@ function listMultiples(step: number, limit: number): number[] {
 }
 
 function getGridCellMeters(longestSide: number): number {
-  if (longestSide <= 12) {
-    return 1;
+  if (longestSide < 15) {
+    return 2;
   }
   return longestSide <= 60 ? 5 : 10;
 }
