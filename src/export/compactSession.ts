@@ -1,8 +1,9 @@
+import { formatIntervals } from '../domain/session/entryText';
 import { getIntervalTiming } from '../domain/session/resolveSession';
 import { formatClock, formatMinutes } from '../domain/time';
 import type { PrintedEntry } from './detailedSession';
 import { renderDiagram, renderGrid } from './diagrams';
-import { formatExerciseFacts } from './exerciseParts';
+import { formatIntensity } from './exerciseParts';
 import { html, type Html } from './html';
 import { joinDetails } from './page';
 
@@ -18,13 +19,13 @@ h2 { font-size: 12px; margin: 1px 0 2px; }
 .cards > * { padding: 6px 8px 6px 0; }
 .cards > * + * { padding: 6px 0 6px 8px; border-left: 1px dashed #B8BEC9; }
 .card-diagram { width: 44%; padding-right: 8px; }
-.excerpt { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; margin-top: 2px; }
+.excerpt { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3; overflow: hidden; margin-top: 2px; }
 `;
 
 function renderCard(printedEntry: PrintedEntry): Html {
   const { entry, exercise, exerciseNumber, title } = printedEntry;
-  const facts =
-    exercise && formatExerciseFacts(exercise, getIntervalTiming(printedEntry));
+  const timing = exercise && formatIntervals(getIntervalTiming(printedEntry));
+  const intensity = exercise && formatIntensity(exercise);
   const excerpt =
     exercise && (joinDetails(exercise.objectives) || exercise.description);
   return html`<div>
@@ -34,9 +35,10 @@ function renderCard(printedEntry: PrintedEntry): Html {
         <p>
           <span class="secondary">${formatClock(printedEntry.startMin)} ·</span>
           <b>${formatMinutes(printedEntry.durationMin)}</b>
+          ${intensity && html`<span class="secondary">· ${intensity}</span>`}
         </p>
         <h2>${exercise && `${exerciseNumber}. `}<bdi>${title}</bdi></h2>
-        <p class="secondary">${facts}</p>
+        <p class="secondary">${timing}</p>
         ${entry.note ? html`<p><i>${entry.note}</i></p>` : html`<p class="excerpt">${excerpt}</p>`}
       </div>
     </div>

@@ -26,7 +26,7 @@ export const DETAILED_STYLES = `${EXERCISE_STYLES}
 .schedule .end { padding: 4px 0 4px 8px; text-align: right; }
 .meter { display: inline-block; width: 40px; height: 7px; margin-right: 6px; border: 1px solid #0E1734; border-radius: 2px; }
 .meter i { display: block; height: 100%; background: #0E1734; }
-.exercise { padding-top: 18px; }
+.exercise { padding-top: 14px; }
 .figure h2 { color: #0E1734; text-align: right; }
 .exercise-heading { padding-top: 8px; border-top: 1.5px solid #0E1734; }
 .number { width: 34px; }
@@ -55,9 +55,7 @@ function renderScheduleRow(printedEntry: PrintedEntry): Html {
   return html`<tr>
     <td class="short secondary">${formatClock(printedEntry.startMin)}</td>
     <td>${name}</td>
-    <td class="short secondary">
-      ${exercise && (timing ? formatIntervals(timing) : 'Continuous')}
-    </td>
+    <td class="short secondary">${exercise && formatIntervals(timing)}</td>
     <td class="short secondary">${renderIntensityMeter(exercise)}</td>
     <td class="short end secondary">${printedEntry.plannedLoad || ''}</td>
     <td class="short end"><b>${formatMinutes(printedEntry.durationMin)}</b></td>

@@ -16,7 +16,8 @@ const DIAGRAM_WIDTH = 330;
 
 export const DIAGRAM_STYLES = `
 .frames { table-layout: fixed; margin-top: 8px; }
-.frames > * { padding: 0 4px; }
+.frames > * { position: relative; padding: 0 4px; }
+.frame-number { position: absolute; top: 0; left: 4px; padding: 0 5px; border-radius: 5px 0; font-size: 9px; color: #FFF; background: #4B5464; }
 .frames-grid { margin: 0 -4px; }
 figcaption { margin-top: 2px; font-size: 10px; line-height: 1.3; }
 .legend { font-size: 9.5px; }
@@ -62,7 +63,8 @@ export function renderFrameGrid(board: Board, columnCount: number): Html {
     ({ note }, frameIndex) =>
       html`<figure>
         ${renderDiagram(board, { frameIndex, crop: 'board' })}
-        <figcaption><b>${frameIndex + 1}</b> <bdi>${note}</bdi></figcaption>
+        <b class="frame-number">${frameIndex + 1}</b>
+        <figcaption>${note}</figcaption>
       </figure>`,
   );
   return html`<div class="frames-grid">

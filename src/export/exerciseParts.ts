@@ -17,6 +17,7 @@ export const EXERCISE_STYLES = `${DIAGRAM_STYLES}
 .columns { table-layout: fixed; }
 .columns > * + * { padding-left: 14px; }
 .columns .section { margin-top: 8px; }
+.equipment { padding-top: 4px; font-size: 10px; text-align: right; }
 .columns .diagram { margin-top: 8px; }
 `;
 
@@ -25,7 +26,7 @@ export function getFrameColumnCount(frameCount: number): number {
   if (frameCount <= 2 || frameCount === 4) {
     return 2;
   }
-  return Math.min(5, Math.max(3, Math.ceil(Math.sqrt(frameCount))));
+  return Math.max(3, Math.ceil(Math.sqrt(frameCount)));
 }
 
 export function formatIntensity({ intensity }: Exercise): string | undefined {
@@ -40,7 +41,7 @@ export function formatExerciseFacts(
   timing: ExerciseTiming | undefined,
 ): string {
   return joinDetails([
-    timing ? formatIntervals(timing) : 'Continuous',
+    formatIntervals(timing),
     formatIntensity(exercise),
     exercise.playerCount > 0 && formatCount(exercise.playerCount, 'player'),
   ]);
@@ -70,18 +71,21 @@ function renderColumns(...columns: HtmlValue[][]): Html {
 }
 
 /** The diagrams, objectives, description and equipment of `exercise`. */
-export function renderExerciseContent(exercise: Exercise): Html {
+export function renderExerciseContent(
+  exercise: Exercise,
+  columnCount = getFrameColumnCount(exercise.frames.length),
+): Html {
   const { frames } = exercise;
   const objectives = renderObjectives(exercise);
   const description = renderTextSection('Description', exercise.description);
-  const equipment = renderTextSection(
-    'Equipment',
-    formatEquipmentList([exercise]),
-  );
+  const equipmentList = formatEquipmentList([exercise]);
   if (frames.length > 1) {
-    return html`${renderFrameGrid(exercise, getFrameColumnCount(frames.length))}
-    ${renderLegend(exercise)}
-    ${renderColumns([description], [objectives, equipment])}`;
+    return html`${renderFrameGrid(exercise, columnCount)}
+      <div class="row">
+        <div>${renderLegend(exercise)}</div>
+        ${equipmentList && html`<p class="equipment"><span class="overline">Equipment</span> ${equipmentList}</p>`}
+      </div>
+      ${renderColumns([description], [objectives])}`;
   }
   const [frame] = frames;
   const diagram =
@@ -91,6 +95,7 @@ export function renderExerciseContent(exercise: Exercise): Html {
       <figcaption>${frame.note}</figcaption>
       ${renderLegend(exercise)}
     </figure>`;
+  const equipment = renderTextSection('Equipment', equipmentList);
   const texts = html`${description}${objectives}${equipment}`;
   return renderColumns([diagram], [texts]);
 }

@@ -20,6 +20,9 @@ import {
   type Printout,
 } from './page';
 
+/** An exercise that has the page to itself fits this many frames in two columns. */
+const MAX_LARGE_FRAME_COUNT = 4;
+
 /** A card of half the page's width, with a dashed line to cut along. */
 const COMPACT_STYLES = `
 body { width: 56%; padding: 14px; border: 1px dashed #8A93A1; font-size: 10.5px; }
@@ -42,6 +45,7 @@ export function renderExercisePrintout(
   context: PrintContext,
 ): Printout {
   const isCompact = layout === 'compact';
+  const frameCount = exercise.frames.length;
   const timing = getIntervalTiming({ exercise });
   const page = {
     title: exercise.title,
@@ -54,7 +58,10 @@ export function renderExercisePrintout(
     styles: EXERCISE_STYLES + (isCompact ? COMPACT_STYLES : ''),
     body: isCompact
       ? renderCompactContent(exercise)
-      : renderExerciseContent(exercise),
+      : renderExerciseContent(
+          exercise,
+          frameCount <= MAX_LARGE_FRAME_COUNT ? 2 : undefined,
+        ),
   };
   return {
     html: renderPage(page, context),

@@ -3,6 +3,8 @@ import type { ExerciseTiming } from '../exercise/timing';
 import { formatClock } from '../time';
 import { getIntervalTiming, type ResolvedEntry } from './resolveSession';
 
+const CONTINUOUS_LABEL = 'Continuous';
+
 /** Formats 45 as "45 s", 120 as "2 min" and 90 as "1:30". */
 export function formatSeconds(seconds: number): string {
   if (seconds < 60) {
@@ -11,8 +13,11 @@ export function formatSeconds(seconds: number): string {
   return seconds % 60 === 0 ? `${seconds / 60} min` : formatClock(seconds);
 }
 
-/** Formats "3 × 4 · 30 s work · 15 s rest". */
-export function formatIntervals(timing: ExerciseTiming): string {
+/** Formats "3 × 4 · 30 s work · 15 s rest", or "Continuous" for one block of time. */
+export function formatIntervals(timing: ExerciseTiming | undefined): string {
+  if (!timing) {
+    return CONTINUOUS_LABEL;
+  }
   const { series, reps, workSec, restSec } = timing;
   const hasRest = restSec > 0 && series * reps > 1;
   return [
@@ -30,7 +35,7 @@ export function formatEntrySummary(resolvedEntry: ResolvedEntry): string {
   }
   const timing = getIntervalTiming(resolvedEntry);
   return [
-    timing ? `${timing.series} × ${timing.reps}` : 'Continuous',
+    timing ? `${timing.series} × ${timing.reps}` : CONTINUOUS_LABEL,
     ...(exercise.intensity ? [getIntensityLabel(exercise.intensity)] : []),
   ].join(' · ');
 }
