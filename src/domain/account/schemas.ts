@@ -2,6 +2,9 @@ import { object, string, type InferType } from 'yup';
 import { SPORTS } from '../sports';
 import { createTitleSchema } from '../titleSchema';
 
+/** Hermes provides it, but React Native's type declarations omit it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
@@ -32,22 +35,26 @@ export const emailSchema = string()
     excludeEmptyString: true,
   });
 
-const passwordSchema = string()
-  .required('Enter a password.')
-  .test(
-    'minLength',
-    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-    password => !password || Array.from(password).length >= MIN_PASSWORD_LENGTH,
-  )
-  .test(
-    'maxBytes',
-    `Use up to ${MAX_PASSWORD_BYTES} characters. Accented letters and emoji count as more than one.`,
-    password => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
-  );
+function createPasswordSchema(requiredMessage: string) {
+  return string()
+    .required(requiredMessage)
+    .test(
+      'minLength',
+      `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+      password =>
+        !password || Array.from(password).length >= MIN_PASSWORD_LENGTH,
+    )
+    .test(
+      'maxBytes',
+      `Use up to ${MAX_PASSWORD_BYTES} characters. Accented letters and emoji count as more than one.`,
+      password =>
+        new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    );
+}
 
 export const credentialsSchema = object({
   email: emailSchema,
-  password: passwordSchema,
+  password: createPasswordSchema('Enter a password.'),
 });
 
 /** `currentPassword` is required when the validation context has `needsCurrentPassword`. */
@@ -56,9 +63,9 @@ export const passwordChangeSchema = object({
     .defined()
     .when('$needsCurrentPassword', {
       is: true,
-      then: () => passwordSchema.required('Enter your current password.'),
+      then: () => createPasswordSchema('Enter your current password.'),
     }),
-  newPassword: passwordSchema,
+  newPassword: createPasswordSchema('Enter a new password.'),
 });
 
 export const profileSchema = object({
