@@ -1,11 +1,14 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise watch the output of tests and tools.
+const OUTPUT_DIRECTORIES = ['.cache', 'screenshots', 'test-results'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(name) {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/[^\w/]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: OUTPUT_DIRECTORIES.map(createDirectoryPattern) },
+});

@@ -3,31 +3,22 @@ import type { FormEvent } from 'react';
 import { Modal } from 'react-native';
 import type { DateTimePickerModalProps } from '../../src/services/datePicker/types';
 
-const INPUTS = {
-  date: { type: 'date', format: moment.HTML5_FMT.DATE },
-  time: { type: 'time', format: moment.HTML5_FMT.TIME },
-  datetime: { type: 'datetime-local', format: moment.HTML5_FMT.DATETIME_LOCAL },
-};
+const FORMATS = { date: moment.HTML5_FMT.DATE, time: moment.HTML5_FMT.TIME };
 
-/** Like a phone's picker, it keeps the parts of `value` that `mode` does not show. */
+/** Like a phone's picker, it keeps the part of `value` that `mode` does not show. */
 function mergeInput(
   { mode, value }: DateTimePickerModalProps,
   text: string,
 ): Date {
-  const date = moment(value).format(moment.HTML5_FMT.DATE);
-  const time = moment(value).format(moment.HTML5_FMT.TIME);
-  const merged = {
-    date: `${text}T${time}`,
-    time: `${date}T${text}`,
-    datetime: text,
-  };
-  return moment(merged[mode]).toDate();
+  const date = mode === 'date' ? text : moment(value).format(FORMATS.date);
+  const time = mode === 'time' ? text : moment(value).format(FORMATS.time);
+  return moment(`${date}T${time}`).toDate();
 }
 
 export function BrowserDateTimePickerModal(props: DateTimePickerModalProps) {
   const { isOpen, mode, title, colorScheme, onConfirm, onCancel } = props;
-  const { type, format } = INPUTS[mode];
-  const formatInput = (date?: Date) => date && moment(date).format(format);
+  const formatInput = (date?: Date) =>
+    date && moment(date).format(FORMATS[mode]);
 
   function submitForm(event: FormEvent<HTMLFormElement>) {
     event.preventDefault();
@@ -47,7 +38,7 @@ export function BrowserDateTimePickerModal(props: DateTimePickerModalProps) {
             <input
               required
               name="value"
-              type={type}
+              type={mode}
               defaultValue={formatInput(props.value)}
               min={mode === 'time' ? undefined : formatInput(props.minimumDate)}
               max={mode === 'time' ? undefined : formatInput(props.maximumDate)}

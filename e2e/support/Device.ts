@@ -82,7 +82,7 @@ export class Device {
     await this.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
-  /** Answers the open picker: `2027-03-14`, `18:30` or `2027-03-14T18:30`. */
+  /** Answers the open picker: `2027-03-14` or `18:30`. */
   async pickDateTime(value: string) {
     const picker = this.page.getByTestId('date-time-picker');
     await picker.locator('input').fill(value);

@@ -1,6 +1,6 @@
 export interface DateTimePickerModalProps {
   isOpen: boolean;
-  mode: 'date' | 'time' | 'datetime';
+  mode: 'date' | 'time';
   /** The heading, and the accessible name of the picker. */
   title: string;
   value: Date;

@@ -1,0 +1,4 @@
+import { registerPhoneApp } from './src/registerPhoneApp';
+import { unavailableBilling } from './src/services/billing/unavailableBilling';
+
+registerPhoneApp({ billing: unavailableBilling });
