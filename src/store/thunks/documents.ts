@@ -1,0 +1,106 @@
+import { v4 as createUuid } from 'uuid';
+import type { ContentOf } from '../../domain/documents/content';
+import type {
+  ClubDocument,
+  DocumentOf,
+  DocumentType,
+} from '../../domain/documents/types';
+import type { AppThunk } from '../createStore';
+import { selectActiveClub } from '../selectors/account';
+import { selectDocument } from '../selectors/documents';
+import { getTimestamp } from './clock';
+import {
+  applyDraftEdit,
+  discardDraft,
+  writeDraft,
+  type DocumentEdit,
+} from './drafts';
+import { enqueueMutations } from './mutations';
+
+/** Builds a new, unsaved document in the active club. */
+export function buildDocument<Type extends DocumentType>(
+  documentType: Type,
+  content: ContentOf<Type>,
+): AppThunk<DocumentOf<Type>> {
+  return (dispatch, getState, { persistence }) => {
+    const club = selectActiveClub(getState(), persistence);
+    if (!club) {
+      throw new Error(`cannot create a ${documentType} without a club`);
+    }
+    const fields: object = content;
+    return {
+      ...fields,
+      id: createUuid(),
+      documentType,
+      clubId: club.id,
+      version: 0,
+      updatedAt: dispatch(getTimestamp()),
+      deleted: false,
+      authorId: getState().session.userId,
+      conflictSourceId: undefined,
+    } as DocumentOf<Type>;
+  };
+}
+
+export function createDocuments<Type extends DocumentType>(
+  type: Type,
+  contents: ContentOf<Type>[],
+): AppThunk<DocumentOf<Type>[]> {
+  return dispatch => {
+    const documents = contents.map(content =>
+      dispatch(buildDocument(type, content)),
+    );
+    dispatch(enqueueMutations(documents));
+    return documents;
+  };
+}
+
+/** Persists a draft of a new document, for a screen to open by its id. */
+export function createDraft<Type extends DocumentType>(
+  type: Type,
+  content: ContentOf<Type>,
+): AppThunk<string> {
+  return dispatch => {
+    const document = dispatch(buildDocument(type, content));
+    dispatch(
+      writeDraft({ document, original: undefined, isDirty: true, openCount: 0 }),
+    );
+    return document.id;
+  };
+}
+
+/**
+ * Saves `edit` of each document. It is applied to the document's draft first,
+ * so that saving the draft later neither undoes it nor conflicts with it.
+ */
+export function updateDocuments(ids: string[], edit: DocumentEdit): AppThunk {
+  return (dispatch, getState, { persistence }) => {
+    const updatedAt = dispatch(getTimestamp());
+    const documents = ids.flatMap((id): ClubDocument[] => {
+      const draft = getState().drafts[id];
+      if (draft) {
+        const original = draft.original && edit(draft.original);
+        dispatch(writeDraft(applyDraftEdit({ ...draft, original }, edit)));
+      }
+      const current = selectDocument(getState(), persistence, id);
+      if (!current) {
+        return [];
+      }
+      const { clubId, version } = current;
+      return [{ ...edit(current), id, clubId, version, updatedAt }];
+    });
+    dispatch(enqueueMutations(documents));
+  };
+}
+
+/** Keeps the saved content, so that it can be restored, and drops any draft. */
+export function deleteDocuments(ids: string[]): AppThunk {
+  return dispatch => {
+    dispatch(updateDocuments(ids, item => ({ ...item, deleted: true })));
+    ids.forEach(id => dispatch(discardDraft(id)));
+  };
+}
+
+export function restoreDocuments(ids: string[]): AppThunk {
+  return updateDocuments(ids, document => ({ ...document, deleted: false }));
+}
