@@ -1,6 +1,7 @@
 import { array, number, string } from 'yup';
 import type { Sport } from '../domain/documents/types';
-import type { StoredValue } from './persistence/ValueStore';
+import { SPORTS } from '../domain/sports';
+import type { PersistedValue } from './persistence/ValueStore';
 
 export interface Preferences {
   themeMode: 'system' | 'light' | 'dark';
@@ -10,8 +11,9 @@ export interface Preferences {
   activeSport: Sport | undefined;
   hockeyVariant: 'field' | 'rink' | 'ice';
   librarySort: 'recent' | 'title' | 'duration';
-  /** Undefined while reminders are off. */
-  reminderLeadMinutes: number | undefined;
+  /** Null while reminders are off. */
+  reminderLeadMinutes: number | null;
+  calendarView: 'month' | 'week';
   /** Team ids of all clubs. None of a club's teams means all of them. */
   myTeamIds: string[];
   pdfLayout: 'detailed' | 'compact';
@@ -21,14 +23,14 @@ export type PreferenceKey = keyof Preferences;
 
 function defineUserValue<Value>(
   key: PreferenceKey,
-  schema: StoredValue<Value>['schema'],
+  schema: PersistedValue<Value>['schema'],
   defaultValue: Value,
-): StoredValue<Value> {
+): PersistedValue<Value> {
   return { key, scope: 'user', schema, defaultValue };
 }
 
 export const PREFERENCES: {
-  [Key in PreferenceKey]: StoredValue<Preferences[Key]>;
+  [Key in PreferenceKey]: PersistedValue<Preferences[Key]>;
 } = {
   themeMode: {
     key: 'themeMode',
@@ -39,7 +41,7 @@ export const PREFERENCES: {
   activeClubId: defineUserValue('activeClubId', string(), undefined),
   activeSport: defineUserValue(
     'activeSport',
-    string().oneOf(['football', 'futsal', 'basketball', 'handball', 'hockey']),
+    string().oneOf(SPORTS),
     undefined,
   ),
   hockeyVariant: defineUserValue(
@@ -54,9 +56,10 @@ export const PREFERENCES: {
   ),
   reminderLeadMinutes: defineUserValue(
     'reminderLeadMinutes',
-    number().integer().min(0),
-    undefined,
+    number().integer().min(0).nullable(),
+    60,
   ),
+  calendarView: defineUserValue('calendarView', string().oneOf(['month', 'week']), 'month'),
   myTeamIds: defineUserValue('myTeamIds', array(string().required()), []),
   pdfLayout: defineUserValue(
     'pdfLayout',

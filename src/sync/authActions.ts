@@ -2,7 +2,7 @@ import { createApi } from '../api/createApi';
 import type { AuthResponse, Schemas } from '../api/types';
 import { PREFERENCES } from '../store/preferences';
 import { removeClub, updateAccount } from '../store/thunks/account';
-import { writeStoredValue } from '../store/thunks/storedValues';
+import { writePersistedValue } from '../store/thunks/persistedValues';
 import type { DataLayer } from './createDataLayer';
 
 /** The calls that change who is signed in, or which clubs they have. */
@@ -20,7 +20,7 @@ export function createAuthActions(dataLayer: DataLayer) {
 
   /** Pulls a club that the user has just joined, and makes it the active one. */
   async function enterClub(clubId: string): Promise<void> {
-    store.dispatch(writeStoredValue(PREFERENCES.activeClubId, clubId));
+    store.dispatch(writePersistedValue(PREFERENCES.activeClubId, clubId));
     // Until a pull succeeds, a user with no other club sees the download screen.
     const hasSynced = await scheduler.requestSync();
     if (!hasSynced && store.getState().account.clubs.length === 0) {

@@ -1,24 +1,9 @@
-import type { ClubDocument, DocumentOf, DocumentType } from './types';
-
-type MetadataField =
-  | 'id'
-  | 'documentType'
-  | 'clubId'
-  | 'version'
-  | 'updatedAt'
-  | 'deleted'
-  | 'authorId'
-  | 'conflictSourceId';
-
-/** The fields of a document that a coach edits. */
-export type ContentOf<Type extends DocumentType> = {
-  [Key in DocumentType]: Omit<DocumentOf<Key>, MetadataField>;
-}[Type];
+import type { ClubDocument, MetadataKey } from './types';
 
 /** Strips the metadata, for example to duplicate a document. */
 export function getContent<Document extends ClubDocument>(
   document: Document,
-): Omit<Document, MetadataField> {
+): Omit<Document, MetadataKey> {
   const {
     id: _id,
     documentType: _documentType,

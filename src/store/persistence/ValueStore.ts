@@ -2,16 +2,16 @@ import type { RecordStore } from './RecordStore';
 
 /**
  * Describes one small persisted value. Define it once, at module level, and
- * read it with `useStoredValue`:
+ * read it with `usePersistedValue`:
  *
- *     const PENDING_INVITE: StoredValue<string | undefined> = {
+ *     const PENDING_INVITE: PersistedValue<string | undefined> = {
  *       key: 'pendingInviteToken',
  *       scope: 'device',
  *       schema: yup.string(),
  *       defaultValue: undefined,
  *     };
  */
-export interface StoredValue<Value> {
+export interface PersistedValue<Value> {
   key: string;
   /** A `device` value is shared by all users and exists before sign-in. */
   scope: 'device' | 'user';
@@ -26,16 +26,17 @@ export class ValueStore {
 
   constructor(private readonly records: RecordStore) {}
 
-  get<Value>({ key, schema, defaultValue }: StoredValue<Value>): Value {
+  get<Value>({ key, schema, defaultValue }: PersistedValue<Value>): Value {
     if (!this.values.has(key)) {
       const isValid = (value: unknown): value is Value =>
         schema.isValidSync(value, { strict: true });
       this.values.set(key, this.records.read(key, isValid));
     }
-    return (this.values.get(key) as Value | undefined) ?? defaultValue;
+    const value = this.values.get(key);
+    return value === undefined ? defaultValue : (value as Value);
   }
 
-  set<Value>({ key }: StoredValue<Value>, value: Value): void {
+  set<Value>({ key }: PersistedValue<Value>, value: Value): void {
     if (value === undefined) {
       this.records.remove(key);
     } else {

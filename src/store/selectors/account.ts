@@ -2,7 +2,7 @@ import type { Club, Role } from '../../domain/documents/types';
 import type { Persistence } from '../persistence/Persistence';
 import { PREFERENCES } from '../preferences';
 import type { RootState } from '../rootReducer';
-import { readStoredValue } from '../thunks/storedValues';
+import { readPersistedValue } from '../thunks/persistedValues';
 
 export type AuthStatus =
   | 'signedOut'
@@ -35,7 +35,7 @@ export function selectActiveClub(
   state: RootState,
   persistence: Persistence,
 ): Club | undefined {
-  const clubId = readStoredValue(persistence, PREFERENCES.activeClubId);
+  const clubId = readPersistedValue(persistence, PREFERENCES.activeClubId);
   return selectClub(state, clubId) ?? state.account.clubs[0];
 }
 

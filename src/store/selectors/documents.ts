@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { ClubDocument } from '../../domain/documents/types';
+import type { ClubDocument, DocumentOfType, DocumentType } from '../../domain/documents/types';
 import type { Persistence } from '../persistence/Persistence';
 import type { RootState } from '../rootReducer';
 import type { PendingMutation } from '../slices/mutationQueue';
@@ -35,4 +35,27 @@ export function selectDocument(
     getPendingDocuments(state.mutationQueue).get(id) ??
     selectCachedDocument(state, persistence, id)
   );
+}
+
+export function selectDocumentOfType<Type extends DocumentType>(
+  state: RootState,
+  persistence: Persistence,
+  type: Type,
+  id: string | undefined,
+): DocumentOfType<Type> | undefined {
+  const document = id ? selectDocument(state, persistence, id) : undefined;
+  return document?.documentType === type
+    ? (document as DocumentOfType<Type>)
+    : undefined;
+}
+
+/** Undefined also for a deleted document. */
+export function selectLiveDocument<Type extends DocumentType>(
+  state: RootState,
+  persistence: Persistence,
+  type: Type,
+  id: string | undefined,
+): DocumentOfType<Type> | undefined {
+  const document = selectDocumentOfType(state, persistence, type, id);
+  return document?.deleted ? undefined : document;
 }

@@ -72,13 +72,6 @@ function filterSummaries(
   return summaries;
 }
 
-export function compareByRecency(
-  first: { updatedAt: string },
-  second: { updatedAt: string },
-): number {
-  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
-}
-
 /** In no particular order. All callers share one array per source. */
 export const listLiveSummaries = weakMapMemoize((source: SummarySource) =>
   filterSummaries(source, source.index?.loadAll(), item => !item.deleted),

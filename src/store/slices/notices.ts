@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DocumentType } from '../../domain/documents/types';
 
 /** Something that sync did and that the coach is told once. */
 export type Notice =
   | { kind: 'subscriptionExpired'; clubId: string }
   | { kind: 'clubDropped'; clubName: string | undefined }
-  | { kind: 'conflictCopyCreated'; copyId: string }
+  | { kind: 'conflictCopyCreated'; documentType: DocumentType; copyId: string }
   | { kind: 'mutationRejected' }
   | { kind: 'recordUnreadable' }
   | { kind: 'supportMessageRejected' }

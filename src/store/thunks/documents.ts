@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import type { ContentOf } from '../../domain/documents/content';
 import type {
   ClubDocument,
-  DocumentOf,
+  DocumentContent,
+  DocumentOfType,
   DocumentType,
 } from '../../domain/documents/types';
 import type { AppThunk } from '../createStore';
@@ -17,11 +17,29 @@ import {
 } from './drafts';
 import { enqueueMutations } from './mutations';
 
+/**
+ * The fields to set, or a pure function that derives them from the current
+ * document. A field set to undefined is removed.
+ */
+export type DocumentChange<Type extends DocumentType> =
+  | Partial<DocumentOfType<Type>>
+  | ((document: DocumentOfType<Type>) => Partial<DocumentOfType<Type>>);
+
+export function toDocumentEdit<Type extends DocumentType>(
+  change: DocumentChange<Type>,
+): DocumentEdit {
+  return document => {
+    const current = document as DocumentOfType<Type>;
+    const fields = typeof change === 'function' ? change(current) : change;
+    return { ...current, ...fields };
+  };
+}
+
 /** Builds a new, unsaved document in the active club. */
 export function buildDocument<Type extends DocumentType>(
   documentType: Type,
-  content: ContentOf<Type>,
-): AppThunk<DocumentOf<Type>> {
+  content: DocumentContent<Type>,
+): AppThunk<DocumentOfType<Type>> {
   return (dispatch, getState, { persistence }) => {
     const club = selectActiveClub(getState(), persistence);
     if (!club) {
@@ -38,14 +56,14 @@ export function buildDocument<Type extends DocumentType>(
       deleted: false,
       authorId: getState().session.userId,
       conflictSourceId: undefined,
-    } as DocumentOf<Type>;
+    } as DocumentOfType<Type>;
   };
 }
 
 export function createDocuments<Type extends DocumentType>(
   type: Type,
-  contents: ContentOf<Type>[],
-): AppThunk<DocumentOf<Type>[]> {
+  contents: DocumentContent<Type>[],
+): AppThunk<DocumentOfType<Type>[]> {
   return dispatch => {
     const documents = contents.map(content =>
       dispatch(buildDocument(type, content)),
@@ -58,7 +76,7 @@ export function createDocuments<Type extends DocumentType>(
 /** Persists a draft of a new document, for a screen to open by its id. */
 export function createDraft<Type extends DocumentType>(
   type: Type,
-  content: ContentOf<Type>,
+  content: DocumentContent<Type>,
 ): AppThunk<string> {
   return dispatch => {
     const document = dispatch(buildDocument(type, content));

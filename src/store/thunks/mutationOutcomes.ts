@@ -59,8 +59,8 @@ export function acknowledgeMutation(
     }
     dispatch(removeMutation(mutation));
     if (conflictCopy && !conflictCopy.deleted) {
-      const copyId = conflictCopy.id;
-      dispatch(noticeAdded({ kind: 'conflictCopyCreated', copyId }));
+      const { id: copyId, documentType } = conflictCopy;
+      dispatch(noticeAdded({ kind: 'conflictCopyCreated', documentType, copyId }));
     }
   };
 }

@@ -2,12 +2,12 @@ import { v4 as createUuid } from 'uuid';
 import { array, object, string } from 'yup';
 import type { Schemas } from '../../api/types';
 import type { AppThunk } from '../createStore';
-import type { StoredValue } from '../persistence/ValueStore';
+import type { PersistedValue } from '../persistence/ValueStore';
 import { syncRequested } from '../slices/sync';
-import { readStoredValue, writeStoredValue } from './storedValues';
+import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 /** Support messages that the server has not received, oldest first. */
-export const SUPPORT_OUTBOX: StoredValue<Schemas['SupportMessageCreation'][]> =
+export const SUPPORT_OUTBOX: PersistedValue<Schemas['SupportMessageCreation'][]> =
   {
     key: 'supportOutbox',
     scope: 'user',
@@ -19,17 +19,17 @@ export const SUPPORT_OUTBOX: StoredValue<Schemas['SupportMessageCreation'][]> =
 
 export function enqueueSupportMessage(body: string): AppThunk {
   return (dispatch, _getState, { persistence }) => {
-    const messages = readStoredValue(persistence, SUPPORT_OUTBOX);
+    const messages = readPersistedValue(persistence, SUPPORT_OUTBOX);
     const message = { id: createUuid(), body };
-    dispatch(writeStoredValue(SUPPORT_OUTBOX, [...messages, message]));
+    dispatch(writePersistedValue(SUPPORT_OUTBOX, [...messages, message]));
     dispatch(syncRequested());
   };
 }
 
 export function removeSupportMessage(id: string): AppThunk {
   return (dispatch, _getState, { persistence }) => {
-    const messages = readStoredValue(persistence, SUPPORT_OUTBOX);
+    const messages = readPersistedValue(persistence, SUPPORT_OUTBOX);
     const otherMessages = messages.filter(message => message.id !== id);
-    dispatch(writeStoredValue(SUPPORT_OUTBOX, otherMessages));
+    dispatch(writePersistedValue(SUPPORT_OUTBOX, otherMessages));
   };
 }

@@ -1,28 +1,28 @@
 import type { AppThunk } from '../createStore';
 import type { Persistence } from '../persistence/Persistence';
-import type { StoredValue, ValueStore } from '../persistence/ValueStore';
+import type { PersistedValue, ValueStore } from '../persistence/ValueStore';
 import { storageChanged } from '../slices/session';
 
 function getValueStore(
   persistence: Persistence,
-  scope: StoredValue<unknown>['scope'],
+  scope: PersistedValue<unknown>['scope'],
 ): ValueStore | undefined {
   return scope === 'device'
     ? persistence.deviceValues
     : persistence.user?.values;
 }
 
-export function readStoredValue<Value>(
+export function readPersistedValue<Value>(
   persistence: Persistence,
-  definition: StoredValue<Value>,
+  definition: PersistedValue<Value>,
 ): Value {
   const values = getValueStore(persistence, definition.scope);
   return values ? values.get(definition) : definition.defaultValue;
 }
 
 /** Does nothing for a user's value while nobody is signed in. */
-export function writeStoredValue<Value>(
-  definition: StoredValue<Value>,
+export function writePersistedValue<Value>(
+  definition: PersistedValue<Value>,
   value: Value,
 ): AppThunk {
   return (dispatch, _getState, { persistence }) => {

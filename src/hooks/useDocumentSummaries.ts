@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { SummaryOf } from '../domain/documents/summary';
+import type { DocumentType } from '../domain/documents/types';
+import { selectActiveClub } from '../store/selectors/account';
+import {
+  listEventsEndingAfter,
+  listLiveSummaries,
+  listRecentSummaries,
+  mapLiveSummaries,
+  selectSummarySource,
+  type SummarySource,
+} from '../store/selectors/summaries';
+import { useAppSelector } from './useDataLayer';
+
+export function useSummarySource(type: DocumentType): SummarySource {
+  return useAppSelector((state, persistence) => {
+    const clubId = selectActiveClub(state, persistence)?.id;
+    return selectSummarySource(state, persistence, clubId, type);
+  });
+}
+
+/**
+ * The active club's documents of `type` without their frames, unsorted, and
+ * without the deleted ones. The array and its items keep their identity until
+ * they change. The first call reads all summaries of the type, so what mounts
+ * at launch uses `useRecentSummaries`, `useEventsEndingAfter` and `useDocuments`.
+ */
+export function useDocumentSummaries<Type extends DocumentType>(
+  type: Type,
+): readonly SummaryOf<Type>[] {
+  return listLiveSummaries(useSummarySource(type)) as SummaryOf<Type>[];
+}
+
+/** The same summaries by id. */
+export function useDocumentSummaryMap<Type extends DocumentType>(
+  type: Type,
+): ReadonlyMap<string, SummaryOf<Type>> {
+  const summaries = mapLiveSummaries(useSummarySource(type));
+  return summaries as ReadonlyMap<string, SummaryOf<Type>>;
+}
+
+function matchAll(): boolean {
+  return true;
+}
+
+/**
+ * The `count` most recently changed summaries, newest first. It reads no more
+ * than it needs. `isMatch` must keep its identity between renders.
+ */
+export function useRecentSummaries<Type extends DocumentType>(
+  type: Type,
+  count: number,
+  isMatch: (summary: SummaryOf<Type>) => boolean = matchAll,
+): SummaryOf<Type>[] {
+  const source = useSummarySource(type);
+  return useMemo(
+    () =>
+      listRecentSummaries(source, count, summary =>
+        isMatch(summary as SummaryOf<Type>),
+      ) as SummaryOf<Type>[],
+    [source, count, isMatch],
+  );
+}
+
+/** The events that end after `instantMs`, unsorted. It skips past seasons. */
+export function useEventsEndingAfter(
+  instantMs: number,
+  scope: 'activeClub' | 'allClubs' = 'activeClub',
+): SummaryOf<'event'>[] {
+  const sources = useAppSelector((state, persistence) => {
+    const activeClub = selectActiveClub(state, persistence);
+    return state.account.clubs
+      .filter(club => scope === 'allClubs' || club === activeClub)
+      .map(club => selectSummarySource(state, persistence, club.id, 'event'));
+  }, shallowEqual);
+  return useMemo(
+    () => sources.flatMap(source => listEventsEndingAfter(source, instantMs)),
+    [sources, instantMs],
+  );
+}
