@@ -41,7 +41,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   club_limit_reached: 'You can own up to 10 clubs.',
   receipt_in_use: 'This purchase already covers another club.',
   purchase_unavailable: 'Buying in the app is unavailable. Contact support.',
-  invite_expired: 'This invite has expired. Ask the club’s admin for a new one.',
+  invite_expired:
+    'This invite has expired. Ask the club’s admin for a new one.',
   payload_too_large: 'This is too large to send.',
   validation_failed: 'Some details weren’t accepted. Check them and try again.',
   wrong_password: 'That isn’t your current password.',

@@ -49,8 +49,9 @@ export interface DraftActions<Type extends DocumentType> {
   discard(): void;
 }
 
-export interface DocumentDraft<Type extends DocumentType>
-  extends DraftActions<Type> {
+export interface DocumentDraft<
+  Type extends DocumentType,
+> extends DraftActions<Type> {
   /** Undefined while the status is `loading` or `missing`. */
   document: DocumentOfType<Type> | undefined;
   /** When `deleted`, saving a dirty draft brings the document back. */
@@ -114,7 +115,10 @@ export function useDraft<Type extends DocumentType>(
     if (!isDirty && savedDocument && draftDocument) {
       const isOutdated = savedDocument !== draftDocument;
       // A newer version with the same content needs no conflict either.
-      if (isOutdated && (isLive || hasEqualContent(savedDocument, draftDocument))) {
+      if (
+        isOutdated &&
+        (isLive || hasEqualContent(savedDocument, draftDocument))
+      ) {
         dispatch(discardDraft(id));
       }
     }
@@ -130,8 +134,7 @@ export function useDraft<Type extends DocumentType>(
       },
       save: (change = {}) =>
         write(saveDraft(id, toDocumentEdit(change)))?.result as
-          | DocumentOfType<Type>
-          | undefined,
+          DocumentOfType<Type> | undefined,
       discard() {
         write(discardDraft(id));
       },

@@ -1,5 +1,5 @@
 import { useConfirm } from '../components/ui/ConfirmProvider';
-import { formatChangeCount } from '../domain/syncText';
+import { formatCount } from '../domain/text';
 import { selectSyncStatus } from '../store/selectors/syncStatus';
 import { SUPPORT_OUTBOX } from '../store/thunks/supportOutbox';
 import { useAuthActions } from './useAuthActions';
@@ -18,7 +18,7 @@ export function useSignOut(): () => Promise<void> {
     const isConfirmed =
       unsentCount === 0 ||
       (await confirm({
-        title: `${formatChangeCount(unsentCount)} not sent yet`,
+        title: `${formatCount(unsentCount, 'change')} not sent yet`,
         message:
           'Unsent changes exist only on this device. If you sign out now, nobody else sees them until you sign in here again with the same account.',
         confirmLabel: 'Sign out anyway',

@@ -59,7 +59,11 @@ export const PREFERENCES: {
     number().integer().min(0).nullable(),
     60,
   ),
-  calendarView: defineUserValue('calendarView', string().oneOf(['month', 'week']), 'month'),
+  calendarView: defineUserValue(
+    'calendarView',
+    string().oneOf(['month', 'week']),
+    'month',
+  ),
   myTeamIds: defineUserValue('myTeamIds', array(string().required()), []),
   pdfLayout: defineUserValue(
     'pdfLayout',

@@ -25,7 +25,8 @@ export function SyncNotices() {
     switch (notice.kind) {
       case 'subscriptionExpired':
         return {
-          message: 'Another of your clubs has expired. Its changes are waiting.',
+          message:
+            'Another of your clubs has expired. Its changes are waiting.',
           action: {
             label: 'View',
             onPress: () => openSubscription(notice.clubId),

@@ -40,7 +40,9 @@ export function isDocumentSummary(value: unknown): value is DocumentSummary {
   const type = DOCUMENT_TYPES.find(name => name === value.documentType);
   return (
     type !== undefined &&
-    REQUIRED_FIELDS[type].strings.every(key => typeof value[key] === 'string') &&
+    REQUIRED_FIELDS[type].strings.every(
+      key => typeof value[key] === 'string',
+    ) &&
     REQUIRED_FIELDS[type].arrays.every(key => Array.isArray(value[key]))
   );
 }

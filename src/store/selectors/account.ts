@@ -5,11 +5,7 @@ import type { RootState } from '../rootReducer';
 import { readPersistedValue } from '../thunks/persistedValues';
 
 export type AuthStatus =
-  | 'signedOut'
-  | 'needsOnboarding'
-  | 'downloading'
-  | 'noClub'
-  | 'ready';
+  'signedOut' | 'needsOnboarding' | 'downloading' | 'noClub' | 'ready';
 
 export function selectAuthStatus({ session, account }: RootState): AuthStatus {
   if (session.userId === undefined) {

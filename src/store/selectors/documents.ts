@@ -1,5 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { ClubDocument, DocumentOfType, DocumentType } from '../../domain/documents/types';
+import type {
+  ClubDocument,
+  DocumentOfType,
+  DocumentType,
+} from '../../domain/documents/types';
 import type { Persistence } from '../persistence/Persistence';
 import type { RootState } from '../rootReducer';
 import type { PendingMutation } from '../slices/mutationQueue';

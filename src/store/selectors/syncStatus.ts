@@ -3,12 +3,7 @@ import type { DownloadProgress } from '../slices/sync';
 
 /** In order of precedence. */
 export type SyncState =
-  | 'rejected'
-  | 'waiting'
-  | 'offline'
-  | 'failed'
-  | 'syncing'
-  | 'upToDate';
+  'rejected' | 'waiting' | 'offline' | 'failed' | 'syncing' | 'upToDate';
 
 export interface SyncStatus {
   state: SyncState;

@@ -81,7 +81,12 @@ export function createDraft<Type extends DocumentType>(
   return dispatch => {
     const document = dispatch(buildDocument(type, content));
     dispatch(
-      writeDraft({ document, original: undefined, isDirty: true, openCount: 0 }),
+      writeDraft({
+        document,
+        original: undefined,
+        isDirty: true,
+        openCount: 0,
+      }),
     );
     return document.id;
   };

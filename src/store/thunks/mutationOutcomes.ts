@@ -60,7 +60,9 @@ export function acknowledgeMutation(
     dispatch(removeMutation(mutation));
     if (conflictCopy && !conflictCopy.deleted) {
       const { id: copyId, documentType } = conflictCopy;
-      dispatch(noticeAdded({ kind: 'conflictCopyCreated', documentType, copyId }));
+      dispatch(
+        noticeAdded({ kind: 'conflictCopyCreated', documentType, copyId }),
+      );
     }
   };
 }

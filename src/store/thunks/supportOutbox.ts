@@ -7,15 +7,14 @@ import { syncRequested } from '../slices/sync';
 import { readPersistedValue, writePersistedValue } from './persistedValues';
 
 /** Support messages that the server has not received, oldest first. */
-export const SUPPORT_OUTBOX: PersistedValue<Schemas['SupportMessageCreation'][]> =
-  {
-    key: 'supportOutbox',
-    scope: 'user',
-    schema: array(
-      object({ id: string().required(), body: string().required() }),
-    ),
-    defaultValue: [],
-  };
+export const SUPPORT_OUTBOX: PersistedValue<
+  Schemas['SupportMessageCreation'][]
+> = {
+  key: 'supportOutbox',
+  scope: 'user',
+  schema: array(object({ id: string().required(), body: string().required() })),
+  defaultValue: [],
+};
 
 export function enqueueSupportMessage(body: string): AppThunk {
   return (dispatch, _getState, { persistence }) => {
