@@ -648,6 +648,57 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /open/exercise/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: openExerciseLink
+      summary: A page that opens the app and shows no content
+      security: []
+      responses:
+        '200':
+          description: The page
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Error'
+
+  /open/session/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: openSessionLink
+      summary: A page that opens the app and shows no content
+      security: []
+      responses:
+        '200':
+          description: The page
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Error'
+
+  /open/match/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: openMatchLink
+      summary: A page that opens the app and shows no content
+      security: []
+      responses:
+        '200':
+          description: The page
+          content:
+            text/html:
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Error'
+
   /healthz:
     get:
       operationId: checkLiveness
@@ -1099,6 +1150,9 @@ components:
           type: string
           maxLength: 16000
         hasMore: { type: boolean }
+        remainingCount:
+          description: With hasMore, the number of documents after this page.
+          type: integer
         serverTime: { type: string, format: date-time }
         user:
           $ref: '#/components/schemas/User'
