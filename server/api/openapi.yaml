@@ -1574,6 +1574,7 @@ components:
           format: date-time
         location: { type: string, maxLength: 120 }
         notes: { type: string, maxLength: 5000 }
+        team: { type: string, maxLength: 80 }
         sessionId: { type: string, format: uuid }
         matchSetupId: { type: string, format: uuid }
         teamId: { type: string, format: uuid }
