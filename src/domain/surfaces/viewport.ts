@@ -186,7 +186,7 @@ function listItemPoints(item: BoardItem): Point[] {
   return points;
 }
 
-function measureItemBounds(
+export function measureItemBounds(
   geometry: SurfaceGeometry,
   items: readonly BoardItem[],
 ): Bounds {
@@ -207,7 +207,7 @@ function measureItemBounds(
  * An interval of `span` around `content`, shifted to lie inside `limits` where that
  * keeps `content` in it, or centered on `limits` when it is wider than they are.
  */
-function positionInterval(
+export function positionInterval(
   span: number,
   content: readonly [number, number],
   limits: readonly [number, number],

@@ -1,0 +1,189 @@
+import { createEmptyFrame } from '../board/frameEdits';
+import { resolveBoard } from '../board/resolveBoard';
+import type { Board, Frame, Player } from '../documents/types';
+import {
+  buildFormationSlots,
+  getDefaultTeamSize,
+  getFormations,
+} from '../formations/formations';
+import type { Formation } from '../formations/types';
+import { getSurfaceGeometry, getSurfaceKind } from '../surfaces/geometry';
+import { isSameName } from '../team/roster';
+import {
+  createPositionId,
+  isPositionToken,
+  listMembers, listStarters, readSquad, type Squad,
+  type MatchDay,
+  type Position,
+} from './squad';
+import { moveToGroup } from './squadEdits';
+import { writeSquad } from './writeSquad';
+
+export const MAX_SET_PIECE_COUNT = 20;
+export const MAX_NOTES_LENGTH = 5000;
+
+export type MatchDetails = Pick<
+  MatchDay,
+  'sport' | 'surface' | 'opponent' | 'date' | 'team' | 'teamId' | 'teamSize'
+>;
+
+export function getMatchTitle({ opponent }: Pick<MatchDay, 'opponent'>): string {
+  return `vs ${opponent}`;
+}
+
+export function getFormationBoard(matchDay: MatchDay): Board {
+  const { sport, surface, formationFrame } = matchDay;
+  return { sport, surface, frames: [formationFrame] };
+}
+
+export function getMatchTeamSize({
+  sport,
+  surface,
+  teamSize,
+}: Pick<MatchDay, 'sport' | 'surface' | 'teamSize'>): number {
+  return teamSize ?? getDefaultTeamSize(getSurfaceKind(sport, surface));
+}
+
+export function listMatchFormations(details: MatchDetails) {
+  const kind = getSurfaceKind(details.sport, details.surface);
+  return getFormations(kind, getMatchTeamSize(details));
+}
+
+/** Gives each new position the holder of the nearest old one of its type, closest pairs first. */
+function carryOverMembers(
+  oldPositions: readonly Position[],
+  newPositions: readonly Position[],
+): Position[] {
+  const pairs = oldPositions
+    .filter(position => position.member)
+    .flatMap(from =>
+      newPositions
+        .filter(to => to.token.type === from.token.type)
+        .map(to => ({
+          from,
+          to,
+          // Staying on the same side matters more than staying in the same row.
+          distance: Math.hypot(from.token.x - to.token.x, 1.5 * (from.token.y - to.token.y)),
+        })),
+    )
+    .sort((first, second) => first.distance - second.distance);
+  const sources = new Map<Position, Position>();
+  for (const { from, to } of pairs) {
+    if (!sources.has(to) && ![...sources.values()].includes(from)) {
+      sources.set(to, from);
+    }
+  }
+  return newPositions.map(to => ({ ...to, member: sources.get(to)?.member }));
+}
+
+/** Rearranges the starters in `formation`. Those that it has no position for join the bench. */
+export function setFormation<Stored extends MatchDay>(
+  matchDay: Stored,
+  players: readonly Player[],
+  formation: Formation,
+): Stored {
+  const squad = readSquad(matchDay, players);
+  const geometry = getSurfaceGeometry(matchDay.sport, matchDay.surface);
+  const positions = carryOverMembers(
+    squad.positions,
+    buildFormationSlots(geometry, formation, 'playerA', 'teamSheet').map(
+      slot => ({ token: { ...slot, id: createPositionId(slot.label) } }),
+    ),
+  );
+  const benched = listStarters(squad).filter(
+    starter => !positions.some(({ member }) => member === starter),
+  );
+  const rearranged = writeSquad(
+    { ...matchDay, formationName: formation.name },
+    { ...squad, positions, subs: [...squad.subs, ...benched] },
+  );
+  // Lines and a carried ball follow the tokens that they are attached to.
+  const [formationFrame = rearranged.formationFrame] = resolveBoard(
+    getFormationBoard(rearranged),
+  ).frames;
+  return { ...rearranged, formationFrame };
+}
+
+/** A match day in the default formation for its sport and team size, with nobody selected. */
+export function createMatchDay(details: MatchDetails): MatchDay {
+  const matchDay = {
+    ...details,
+    formationFrame: createEmptyFrame(),
+    starters: [],
+    subs: [],
+    notes: '',
+  };
+  return setFormation<MatchDay>(matchDay, [], listMatchFormations(details)[0]);
+}
+
+/** Applies `details`. A new team size or surface starts from its default formation. */
+export function updateMatchDetails<Stored extends MatchDay>(
+  matchDay: Stored,
+  players: readonly Player[],
+  details: MatchDetails,
+): Stored {
+  const updated = { ...matchDay, ...details };
+  const hasSameShape =
+    getMatchTeamSize(updated) === getMatchTeamSize(matchDay) &&
+    updated.surface?.variant === matchDay.surface?.variant;
+  return hasSameShape
+    ? updated
+    : setFormation(updated, players, listMatchFormations(updated)[0]);
+}
+
+/** Takes the frame from the board editor. A starter whose token was deleted joins the bench. */
+export function setFormationFrame<Stored extends MatchDay>(
+  matchDay: Stored,
+  formationFrame: Frame,
+): Stored {
+  const starters = formationFrame.items
+    .filter(isPositionToken)
+    .flatMap(token => token.playerName ?? []);
+  const subs = [...matchDay.subs, ...matchDay.starters].filter(
+    name => !starters.includes(name),
+  );
+  return { ...matchDay, formationFrame, starters, subs };
+}
+
+type MatchSummary = MatchDetails & { id: string; starters: string[] };
+
+/** The same team's latest match day with a line-up, on or before the date of `current`. */
+export function findPreviousMatchDay<Summary extends MatchSummary>(
+  summaries: readonly Summary[],
+  current: Omit<MatchSummary, 'starters'>,
+): Summary | undefined {
+  const isSameTeam = ({ teamId, team = '' }: Summary) =>
+    teamId && current.teamId
+      ? teamId === current.teamId
+      : isSameName(team, current.team ?? '');
+  return summaries
+    .filter(
+      summary =>
+        summary.id !== current.id &&
+        summary.sport === current.sport &&
+        summary.date <= current.date &&
+        summary.starters.length > 0 &&
+        isSameTeam(summary),
+    )
+    .sort((first, second) => second.date.localeCompare(first.date))[0];
+}
+
+/** Takes the formation and line-up of `previous`, without those who are unavailable for this match. */
+export function copyLineUp<Stored extends MatchDay>(
+  matchDay: Stored,
+  players: readonly Player[],
+  previous: MatchDay,
+): Stored {
+  const { surface, teamSize, formationName, formationFrame } = previous;
+  let squad: Squad = { ...readSquad(previous, players), unavailable: [] };
+  for (const absentee of readSquad(matchDay, players).unavailable) {
+    // The previous match day may list a rostered player under an earlier name.
+    const isRostered = players.some(({ id }) => id === absentee.id);
+    const listed = listMembers(squad).find(({ id }) => isRostered && id === absentee.id);
+    squad = moveToGroup(squad, listed ?? absentee, 'unavailable');
+  }
+  return writeSquad(
+    { ...matchDay, surface, teamSize, formationName, formationFrame },
+    squad,
+  );
+}

@@ -1,0 +1,97 @@
+import type { BoardItem, DocumentContent, Player } from '../documents/types';
+import { findPlayerByName, sortPlayers } from '../team/roster';
+
+export type MatchDay = DocumentContent<'matchSetup'>;
+
+/** A rostered player, or a typed name with no `id`. */
+export type Member = Omit<Player, 'id'> & { id?: string };
+
+export interface Position {
+  token: BoardItem;
+  member?: Member;
+}
+
+/** Everyone that a match day knows, each in exactly one group. */
+export interface Squad {
+  positions: Position[];
+  subs: Member[];
+  /** Rostered players who are available and not selected. */
+  reserves: Member[];
+  unavailable: Member[];
+}
+
+const POSITION_ID_PREFIX = 'position-';
+
+/** The token's id keeps the formation's own label, since `label` shows the shirt number. */
+export function createPositionId(formationLabel: string): string {
+  return POSITION_ID_PREFIX + formationLabel;
+}
+
+export function getFormationLabel({ id, label }: BoardItem): string {
+  return id.startsWith(POSITION_ID_PREFIX)
+    ? id.slice(POSITION_ID_PREFIX.length)
+    : label;
+}
+
+export function isPositionToken({ type }: BoardItem): boolean {
+  return type === 'playerA' || type === 'goalkeeper';
+}
+
+export function listStarters({ positions }: Squad): Member[] {
+  return positions.flatMap(position => position.member ?? []);
+}
+
+export function listMembers(squad: Squad): Member[] {
+  const { subs, reserves, unavailable } = squad;
+  return [...listStarters(squad), ...subs, ...reserves, ...unavailable];
+}
+
+/**
+ * Joins the match day's names with the team's `players`. A listed name stays as it was
+ * written, and follows its player by id through a rename. A starter whom no token names
+ * takes a vacant position, else a seat on the bench.
+ */
+export function readSquad(matchDay: MatchDay, players: readonly Player[]): Squad {
+  const idsByName = new Map(Object.entries(matchDay.playerIdsByName ?? {}));
+  const members: Member[] = [];
+  /** The member for `name`, or none when they are already in a group. */
+  const claimName = (name: string | undefined): Member[] => {
+    if (!name) {
+      return [];
+    }
+    const player =
+      players.find(({ id }) => id === idsByName.get(name)) ??
+      findPlayerByName(players, name);
+    const member = { id: idsByName.get(name), ...player, name };
+    if (
+      findPlayerByName(members, name) ||
+      members.some(({ id }) => id !== undefined && id === member.id)
+    ) {
+      return [];
+    }
+    members.push(member);
+    return [member];
+  };
+
+  const namedPositions = matchDay.formationFrame.items
+    .filter(isPositionToken)
+    .map(token => ({ token, member: claimName(token.playerName)[0] }));
+  const unplacedStarters = matchDay.starters.flatMap(claimName);
+  const positions = namedPositions.map(({ token, member }) => ({
+    token,
+    member: member ?? unplacedStarters.shift(),
+  }));
+  const subs = [...matchDay.subs.flatMap(claimName), ...unplacedStarters];
+  const unavailable = (matchDay.unavailablePlayerIds ?? []).flatMap(playerId =>
+    claimName(
+      players.find(({ id }) => id === playerId)?.name ??
+        [...idsByName].find(([, id]) => id === playerId)?.[0],
+    ),
+  );
+  const reserves = sortPlayers(players).filter(
+    player =>
+      !members.some(({ id }) => id === player.id) &&
+      !findPlayerByName(members, player.name),
+  );
+  return { positions, subs, reserves, unavailable };
+}
