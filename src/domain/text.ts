@@ -52,3 +52,12 @@ export function formatCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** The capital letters that start the first two words of `name`. */
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map(word => Array.from(word)[0] ?? '')
+    .join('')
+    .toUpperCase();
+}

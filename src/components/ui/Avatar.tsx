@@ -1,16 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { getInitials } from '../../domain/text';
 import { radii, useTheme, type Tone } from '../../theme';
 import { Text } from './Text';
 
 const avatarTones: Tone[] = ['green', 'blue', 'purple', 'yellow', 'pink'];
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(word => Array.from(word)[0] ?? '')
-    .join('')
-    .toUpperCase();
-}
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const tone = avatarTones[name.length % avatarTones.length] ?? 'gray';

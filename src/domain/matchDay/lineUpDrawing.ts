@@ -27,7 +27,9 @@ const MAX_HEIGHT_RATIO = 1.3;
 const POSTER_WIDTH = 400;
 
 function getSurname(name: string): string {
-  const words = name.split(' ').filter(word => !/^(jr|sr|ii|iii|\S)\.?$/i.test(word));
+  const words = name
+    .split(' ')
+    .filter(word => !/^(jr|sr|ii|iii|\S)\.?$/i.test(word));
   return words.at(-1) ?? name;
 }
 
@@ -52,7 +54,10 @@ export function listLineUpItems(matchDay: MatchDay, squad: Squad): BoardItem[] {
 }
 
 /** A portrait view of the part of the surface that the line-up covers. Its height follows from `width`. */
-export function createLineUpViewport(matchDay: MatchDay, width: number): Viewport {
+export function createLineUpViewport(
+  matchDay: MatchDay,
+  width: number,
+): Viewport {
   const geometry = getSurfaceGeometry(matchDay.sport, matchDay.surface);
   const { items } = matchDay.formationFrame;
   const view = getViewBounds(geometry);

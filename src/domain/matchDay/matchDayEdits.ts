@@ -12,7 +12,10 @@ import { isSameName } from '../team/roster';
 import {
   createPositionId,
   isPositionToken,
-  listMembers, listStarters, readSquad, type Squad,
+  listMembers,
+  listStarters,
+  readSquad,
+  type Squad,
   type MatchDay,
   type Position,
 } from './squad';
@@ -27,7 +30,9 @@ export type MatchDetails = Pick<
   'sport' | 'surface' | 'opponent' | 'date' | 'team' | 'teamId' | 'teamSize'
 >;
 
-export function getMatchTitle({ opponent }: Pick<MatchDay, 'opponent'>): string {
+export function getMatchTitle({
+  opponent,
+}: Pick<MatchDay, 'opponent'>): string {
   return `vs ${opponent}`;
 }
 
@@ -63,7 +68,10 @@ function carryOverMembers(
           from,
           to,
           // Staying on the same side matters more than staying in the same row.
-          distance: Math.hypot(from.token.x - to.token.x, 1.5 * (from.token.y - to.token.y)),
+          distance: Math.hypot(
+            from.token.x - to.token.x,
+            1.5 * (from.token.y - to.token.y),
+          ),
         })),
     )
     .sort((first, second) => first.distance - second.distance);
@@ -179,7 +187,9 @@ export function copyLineUp<Stored extends MatchDay>(
   for (const absentee of readSquad(matchDay, players).unavailable) {
     // The previous match day may list a rostered player under an earlier name.
     const isRostered = players.some(({ id }) => id === absentee.id);
-    const listed = listMembers(squad).find(({ id }) => isRostered && id === absentee.id);
+    const listed = listMembers(squad).find(
+      ({ id }) => isRostered && id === absentee.id,
+    );
     squad = moveToGroup(squad, listed ?? absentee, 'unavailable');
   }
   return writeSquad(

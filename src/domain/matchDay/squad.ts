@@ -51,7 +51,10 @@ export function listMembers(squad: Squad): Member[] {
  * written, and follows its player by id through a rename. A starter whom no token names
  * takes a vacant position, else a seat on the bench.
  */
-export function readSquad(matchDay: MatchDay, players: readonly Player[]): Squad {
+export function readSquad(
+  matchDay: MatchDay,
+  players: readonly Player[],
+): Squad {
   const idsByName = new Map(Object.entries(matchDay.playerIdsByName ?? {}));
   const members: Member[] = [];
   /** The member for `name`, or none when they are already in a group. */

@@ -13,7 +13,11 @@ export const MAX_SUB_COUNT = 25;
 export type Group = 'subs' | 'reserves' | 'unavailable';
 
 /** Replaces the member named `name`, wherever they are, with `replacement` or with nobody. */
-function replaceMember(squad: Squad, name: string, replacement?: Member): Squad {
+function replaceMember(
+  squad: Squad,
+  name: string,
+  replacement?: Member,
+): Squad {
   const replace = (member: Member) =>
     isSameName(member.name, name) ? replacement : member;
   const replaceAll = (members: Member[]) =>
@@ -45,11 +49,18 @@ export function moveToPosition(
   member: Member,
   tokenId: string,
 ): Squad {
-  const holder = squad.positions.find(({ token }) => token.id === tokenId)?.member;
-  const isSelected = [...squad.positions.map(position => position.member), ...squad.subs].some(
-    other => other && isSameName(other.name, member.name),
+  const holder = squad.positions.find(
+    ({ token }) => token.id === tokenId,
+  )?.member;
+  const isSelected = [
+    ...squad.positions.map(position => position.member),
+    ...squad.subs,
+  ].some(other => other && isSameName(other.name, member.name));
+  const swapped = replaceMember(
+    squad,
+    member.name,
+    isSelected ? holder : undefined,
   );
-  const swapped = replaceMember(squad, member.name, isSelected ? holder : undefined);
   return {
     ...swapped,
     positions: swapped.positions.map(position =>
@@ -98,7 +109,9 @@ export function fillFromTeam(squad: Squad): Squad {
     for (const position of filled.positions.filter(({ member }) => !member)) {
       const label = getFormationLabel(position.token);
       const line = getPositionLine(position, squad);
-      const member = filled.reserves.find(reserve => rule(reserve, label, line));
+      const member = filled.reserves.find(reserve =>
+        rule(reserve, label, line),
+      );
       if (member) {
         filled = moveToPosition(filled, member, position.token.id);
       }

@@ -49,15 +49,15 @@ export function writeSquad<Stored extends MatchDay>(
   const subs = squad.subs.slice(0, MAX_STORED_SUB_COUNT);
   const unavailable = assignGuestIds(squad);
   const hasShirtNumbers = starters.some(({ number }) => number !== undefined);
-  const tokens = squad.positions.map(
-    (position): BoardItem => ({
-      ...position.token,
-      label: getTokenLabel(position, hasShirtNumbers),
-      playerName: position.member?.name,
-    }),
-  );
+  const tokens = squad.positions.map((position): BoardItem => ({
+    ...position.token,
+    label: getTokenLabel(position, hasShirtNumbers),
+    playerName: position.member?.name,
+  }));
   const { formationFrame } = matchDay;
-  const otherItems = formationFrame.items.filter(item => !isPositionToken(item));
+  const otherItems = formationFrame.items.filter(
+    item => !isPositionToken(item),
+  );
   return {
     ...matchDay,
     formationFrame: { ...formationFrame, items: [...tokens, ...otherItems] },

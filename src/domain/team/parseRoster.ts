@@ -103,14 +103,17 @@ function checkParts({
   position,
 }: RowParts): Pick<RosterLine, 'player' | 'issue'> {
   const name = names.join(' ');
-  const numberText = numbers.filter(text => text.length <= 3).at(-1) ?? numbers[0];
+  const numberText =
+    numbers.filter(text => text.length <= 3).at(-1) ?? numbers[0];
   const isNumberValid =
     /^\d+$/.test(numberText ?? '') && Number(numberText) <= MAX_SHIRT_NUMBER;
   if (!name) {
     return { issue: 'No name found.' };
   }
   if (name.length > MAX_PLAYER_NAME_LENGTH) {
-    return { issue: `A name can have up to ${MAX_PLAYER_NAME_LENGTH} characters.` };
+    return {
+      issue: `A name can have up to ${MAX_PLAYER_NAME_LENGTH} characters.`,
+    };
   }
   const isPositionValid = (position?.length ?? 0) <= MAX_POSITION_LENGTH;
   const player = {
@@ -135,7 +138,10 @@ function checkParts({
 }
 
 /** Points out a repeated shirt number, and rejects a repeated name. */
-function checkRepeats(line: RosterLine, earlierLines: RosterLine[]): RosterLine {
+function checkRepeats(
+  line: RosterLine,
+  earlierLines: RosterLine[],
+): RosterLine {
   const { player } = line;
   if (!player || line.isHeading) {
     return line;
@@ -191,9 +197,7 @@ export function parseRoster(text: string): ParsedRoster {
       cells.length === 1 &&
       parts.numbers.length === 0 &&
       numberedCount >= Math.max(2, readings.length - 1);
-    const isHeading = header
-      ? lineNumber < header.lineNumber
-      : isLoneFirstLine;
+    const isHeading = header ? lineNumber < header.lineNumber : isLoneFirstLine;
     const reading =
       isHeading || HEADING_PATTERN.test(foldText(cells[0] ?? ''))
         ? {

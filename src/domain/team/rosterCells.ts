@@ -14,8 +14,7 @@ export type Column = 'name' | 'firstName' | 'lastName' | 'number' | 'position';
 const HEADER_PATTERNS: Record<Column, RegExp> = {
   name: /^((full|player'?s?) ?)?names?$|^(players?|athlete|nome|nombre|nom|jogador|jugador|joueur|spieler)$/,
   firstName: /^((first|given) ?name|forename|first|prenom|vorname)$/,
-  lastName:
-    /^((last|family) ?name|surname|last|apelido|apellidos?|nachname)$/,
+  lastName: /^((last|family) ?name|surname|last|apelido|apellidos?|nachname)$/,
   number:
     /^(#|((shirt|squad|jersey|kit|player) ?)?(#|n[or°º]?|num|number)|shirt|jersey|numero|dorsal|nummer)$/,
   position: /^(pos|positions?|role|posicao|posicion|poste)$/,
