@@ -28,12 +28,7 @@ export const CLOCK_CHANGES = [
   },
 ];
 
-export function createIdGenerator(prefix = 'id'): () => string {
-  let count = 0;
-  return () => `${prefix}-${++count}`;
-}
-
-const createEventId = createIdGenerator('event');
+let eventCount = 0;
 
 /** `start` and `end` are local times, such as "2027-01-12T18:00". */
 export function buildEvent(
@@ -42,7 +37,7 @@ export function buildEvent(
   fields: Partial<CalendarEvent> = {},
 ): CalendarEvent {
   return {
-    id: createEventId(),
+    id: `event-${++eventCount}`,
     documentType: 'event',
     clubId: 'club',
     version: 1,

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import {
   buildEvent,
   CLOCK_CHANGES,
-  createIdGenerator,
   formatLocalTime,
 } from '../../../test/calendarFixtures';
 import { parseDateKey, toDateKey } from '../time';
@@ -18,7 +17,7 @@ const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 
 function repeatDaily(event, untilDate) {
   const rule = { weekdays: EVERY_WEEKDAY, untilDate };
-  return expandRecurrence(event, rule, createIdGenerator());
+  return expandRecurrence(event, rule, 'series');
 }
 
 describe.each(CLOCK_CHANGES)(

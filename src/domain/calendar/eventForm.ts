@@ -3,7 +3,6 @@ import { array, boolean, date, mixed, number, object, string } from 'yup';
 import type { CalendarEvent, DocumentContent } from '../documents/types';
 import { collapseWhitespace, MAX_TITLE_LENGTH } from '../text';
 import { parseDateKey, toDateKey, type DateKey } from '../time';
-import { createTitleSchema } from '../titleSchema';
 import {
   addDays,
   countDaysBetween,
@@ -13,7 +12,7 @@ import {
   serializeRange,
   type TimeRange,
 } from './dates';
-import { EVENT_TYPES, type EventType } from './eventTypes';
+import { EVENT_TYPE_LABELS, EVENT_TYPES, type EventType } from './eventTypes';
 import { getLinkedPlan, setLinkedPlan } from './planLinks';
 import {
   listOccurrenceDates,
@@ -36,6 +35,7 @@ export type PlanChoice =
 
 export interface EventFormValues extends TimeRange, WeeklyRule {
   type: EventType;
+  /** Blank stands for the type's name. */
   title: string;
   location: string;
   notes: string;
@@ -80,7 +80,7 @@ function createTextSchema(maxLength: number) {
 
 export const eventFormSchema = object({
   type: string().oneOf(EVENT_TYPES).required(),
-  title: createTitleSchema('Give the event a title.'),
+  title: createTextSchema(MAX_TITLE_LENGTH).transform(collapseWhitespace),
   start: date().required(),
   end: date()
     .required()
@@ -116,6 +116,20 @@ export function getDefaultRange(dateKey: DateKey, nowMs: number): TimeRange {
   };
 }
 
+/** Returns the content of a new event at the default time of `dateKey`. */
+export function createEvent(
+  type: EventType,
+  dateKey: DateKey,
+  nowMs: number,
+): DocumentContent<'event'> {
+  return {
+    ...serializeRange(getDefaultRange(dateKey, nowMs)),
+    type,
+    title: EVENT_TYPE_LABELS[type],
+    location: '',
+  };
+}
+
 export function getDefaultRule(start: Date): WeeklyRule {
   const firstDate = toDateKey(start);
   return {
@@ -133,7 +147,7 @@ export function toEventFormValues(
     ...range,
     ...getDefaultRule(range.start),
     type: event.type,
-    title: event.title,
+    title: event.title === EVENT_TYPE_LABELS[event.type] ? '' : event.title,
     location: event.location,
     notes: event.notes ?? '',
     team: event.team ?? '',
@@ -154,7 +168,7 @@ export function applyEventFormValues(
       ...event,
       ...serializeRange(values),
       type,
-      title,
+      title: title || EVENT_TYPE_LABELS[type],
       location,
       notes: notes || undefined,
       team: team || undefined,

@@ -1,13 +1,15 @@
+import type { MatchSetupSummary } from '../documents/summary';
 import type {
   CalendarEvent,
-  MatchSetup,
+  DocumentContent,
   TrainingSession,
 } from '../documents/types';
+import { MAX_TITLE_LENGTH, truncateText } from '../text';
 import { toDateKey, type DateKey } from '../time';
-import type { EventType } from './eventTypes';
+import { EVENT_TYPE_LABELS, type EventType } from './eventTypes';
 
 /** What an event can link to. */
-export type Plan = TrainingSession | MatchSetup;
+export type Plan = TrainingSession | MatchSetupSummary;
 export type PlanType = Plan['documentType'];
 
 export interface PlanReference {
@@ -45,6 +47,32 @@ export function setLinkedPlan<Event extends LinkFields>(
     sessionId: event.type === 'training' ? planId : undefined,
     matchSetupId: event.type === 'game' ? planId : undefined,
   };
+}
+
+export function getPlanTitle(plan: Plan): string {
+  return plan.documentType === 'session'
+    ? plan.title
+    : truncateText(`vs ${plan.opponent}`, MAX_TITLE_LENGTH);
+}
+
+/** Links `plan`. An event with no team, or no title of its own, takes the plan's. */
+export function attachPlan<Event extends DocumentContent<'event'>>(
+  event: Event,
+  plan: Plan,
+): Event {
+  const type = plan.documentType === 'session' ? 'training' : 'game';
+  const hasOwnTitle = event.title !== EVENT_TYPE_LABELS[event.type];
+  const { team, teamId } = event.team || event.teamId ? event : plan;
+  return setLinkedPlan(
+    {
+      ...event,
+      type,
+      title: hasOwnTitle ? event.title : getPlanTitle(plan),
+      team: team || undefined,
+      teamId,
+    },
+    plan.id,
+  );
 }
 
 /** Returns the events that link `planId`, earliest first. Conflict copies do not count. */

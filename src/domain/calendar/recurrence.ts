@@ -1,4 +1,4 @@
-import type { CalendarEvent } from '../documents/types';
+import type { CalendarEvent, DocumentContent } from '../documents/types';
 import { toDateKey, type DateKey } from '../time';
 import {
   addDays,
@@ -39,32 +39,21 @@ export function listOccurrenceDates(
 }
 
 /**
- * Returns one event for each date of `rule`, at the wall-clock times of `event`.
- * The first keeps the id and the plan of `event`; the others are new and unlinked.
+ * Returns the content of one event for each date of `rule`, at the wall-clock times
+ * of `event`. Only the first keeps the plan.
  */
 export function expandRecurrence(
-  event: CalendarEvent,
+  event: DocumentContent<'event'>,
   rule: WeeklyRule,
-  createId: () => string,
-): CalendarEvent[] {
-  const recurrenceId = createId();
+  recurrenceId: string,
+): DocumentContent<'event'>[] {
   const range = parseRange(event);
   return listOccurrenceDates(toDateKey(event.start), rule).map(
-    (date, index) => {
-      const occurrence = {
-        ...event,
-        ...serializeRange(moveRangeToDate(range, date)),
-        recurrenceId,
-      };
-      return index === 0
-        ? occurrence
-        : {
-            ...setLinkedPlan(occurrence, undefined),
-            id: createId(),
-            version: 0,
-            conflictSourceId: undefined,
-          };
-    },
+    (date, index) => ({
+      ...(index === 0 ? event : setLinkedPlan(event, undefined)),
+      ...serializeRange(moveRangeToDate(range, date)),
+      recurrenceId,
+    }),
   );
 }
 

@@ -7,25 +7,36 @@ export interface TeamAssignment {
 }
 
 export interface EventTeam {
-  /** Equal for the same team. It is empty for no team. */
+  /** The folded name, so that a typed name matches the club team. It is empty for no team. */
   key: string;
   name: string;
 }
 
-export const NO_TEAM: EventTeam = { key: '', name: '' };
-
 /** Returns the first of `assignments` that names a team, under that team's current name. */
-export function resolveTeam(
+export function resolveTeamName(
   assignments: (TeamAssignment | undefined)[],
   findTeamName: (teamId: string) => string | undefined,
-): EventTeam {
+): string {
   for (const assignment of assignments) {
     const name =
       (assignment?.teamId && findTeamName(assignment.teamId)) ||
       assignment?.team;
     if (name) {
-      return { key: foldText(name), name };
+      return name;
     }
   }
-  return NO_TEAM;
+  return '';
+}
+
+export function toEventTeam(name: string): EventTeam {
+  return { key: foldText(name), name };
+}
+
+/** Returns each of `teams` once, by name, with no team last. */
+export function listDistinctTeams(teams: readonly EventTeam[]): EventTeam[] {
+  return [...new Map(teams.map(team => [team.key, team])).values()].sort(
+    (first, second) =>
+      Number(!first.key) - Number(!second.key) ||
+      first.key.localeCompare(second.key, undefined, { numeric: true }),
+  );
 }

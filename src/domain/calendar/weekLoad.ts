@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '../documents/types';
 import type { DateKey } from '../time';
 import type { CalendarDay } from './schedule';
-import type { EventTeam } from './teams';
+import { listDistinctTeams, type EventTeam } from './teams';
 
 export interface DayLoad {
   date: DateKey;
@@ -36,9 +36,9 @@ export function calculateTeamLoads(
       )
       .map(({ event }) => ({ date, event, team: getTeam(event) })),
   );
-  const teams = new Map(countedEvents.map(({ team }) => [team.key, team]));
+  const teams = listDistinctTeams(countedEvents.map(({ team }) => team));
 
-  return [...teams.values()].sort(compareTeams).map(team => {
+  return teams.map(team => {
     const dayLoads = days.map(({ date }) => {
       const events = countedEvents
         .filter(counted => counted.date === date)
@@ -60,12 +60,4 @@ export function calculateTeamLoads(
 
 function sumNumbers(numbers: number[]): number {
   return numbers.reduce((sum, value) => sum + value, 0);
-}
-
-/** Events with no team come last. */
-function compareTeams(first: EventTeam, second: EventTeam): number {
-  return (
-    Number(!first.key) - Number(!second.key) ||
-    first.key.localeCompare(second.key)
-  );
 }

@@ -1,0 +1,69 @@
+import type { CalendarEvent, TrainingSession } from '../documents/types';
+import { foldText } from '../text';
+import type { DateKey } from '../time';
+import { countDaysBetween } from './dates';
+import type { Plan } from './planLinks';
+import type { TeamAssignment } from './teams';
+
+const MAX_LOCATION_COUNT = 6;
+
+function isSameTeam(first: TeamAssignment, second: TeamAssignment): boolean {
+  return first.teamId && second.teamId
+    ? first.teamId === second.teamId
+    : foldText(first.team ?? '') === foldText(second.team ?? '');
+}
+
+/**
+ * Returns the latest session dated `date` or earlier that has content: the team's
+ * own if it has one, else any.
+ */
+export function findLastSession(
+  sessions: readonly TrainingSession[],
+  date: DateKey,
+  assignment: TeamAssignment,
+): TrainingSession | undefined {
+  const latestFirst = sessions
+    .filter(
+      session =>
+        session.date <= date &&
+        session.exerciseIds.length > 0 &&
+        !session.conflictSourceId,
+    )
+    .map(session => ({ session, key: session.date + session.updatedAt }))
+    .sort((first, second) => (first.key < second.key ? 1 : -1))
+    .map(({ session }) => session);
+  return (
+    latestFirst.find(session => isSameTeam(session, assignment)) ??
+    latestFirst[0]
+  );
+}
+
+/** Returns `plans` with those dated nearest to `date` first. */
+export function sortPlansByProximity(
+  plans: readonly Plan[],
+  date: DateKey,
+): Plan[] {
+  return plans
+    .map(plan => ({
+      plan,
+      distance: Math.abs(countDaysBetween(date, plan.date)),
+    }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ plan }) => plan);
+}
+
+/** Returns the locations that `events` use most, most used first. */
+export function listFrequentLocations(
+  events: readonly CalendarEvent[],
+): string[] {
+  const counts = new Map<string, number>();
+  for (const { location } of events) {
+    if (location) {
+      counts.set(location, (counts.get(location) ?? 0) + 1);
+    }
+  }
+  return [...counts]
+    .sort((first, second) => second[1] - first[1])
+    .slice(0, MAX_LOCATION_COUNT)
+    .map(([location]) => location);
+}

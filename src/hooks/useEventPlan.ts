@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  getLinkedPlan,
+  type Plan,
+  type PlanType,
+} from '../domain/calendar/planLinks';
+import type { CalendarEvent } from '../domain/documents/types';
+import { toDateKey } from '../domain/time';
+import { useDocument } from './useDocument';
+
+/** The plan that `event` links. It is undefined when there is no link, or when `isDeleted`. */
+export function useEventPlan(event: CalendarEvent) {
+  const reference = getLinkedPlan(event);
+  const plan = useDocument(reference?.documentType ?? 'session', reference?.id);
+  return { plan, isDeleted: reference !== undefined && plan === undefined };
+}
+
+/** Returns the route that shows the plan `planId` of `event`, or starts one when it is undefined. */
+export function getPlanRoute(
+  event: CalendarEvent,
+  planType: PlanType,
+  planId?: string,
+) {
+  const context = planId
+    ? { eventId: event.id }
+    : { eventId: event.id, date: toDateKey(event.start), teamId: event.teamId };
+  return planType === 'session'
+    ? ({
+        name: 'SessionBuilder',
+        params: { ...context, sessionId: planId },
+      } as const)
+    : ({
+        name: 'MatchDay',
+        params: { ...context, matchSetupId: planId },
+      } as const);
+}
+
+/** Returns a function that opens an event's plan, or its details when it has none. */
+export function useOpenEvent() {
+  const navigation = useNavigation();
+  return (event: CalendarEvent, plan: Plan | undefined) =>
+    plan
+      ? navigation.navigate(getPlanRoute(event, plan.documentType, plan.id))
+      : navigation.navigate('EventDetails', { eventId: event.id });
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { EVENT_TYPE_LABELS } from '../domain/calendar/eventTypes';
+import { listReminders, type Reminder } from '../domain/calendar/reminders';
+import type { DateFormatter } from '../domain/dateFormatter';
+import { MAX_PENDING_COUNTS } from '../services/notifications/selectSchedulable';
+import type { ScheduledNotification } from '../services/notifications/types';
+import { useAuthStatus } from './useAuthStatus';
+import { useLocale } from './useLocale';
+import { usePreference } from './usePreference';
+import { useServices } from './useServices';
+import { useCurrentMinute } from './useToday';
+import { useUpcomingSchedule } from './useUpcomingSchedule';
+
+function toNotification(
+  { event, triggerAt }: Reminder,
+  { formatDate, formatTime }: DateFormatter,
+): ScheduledNotification {
+  const start = new Date(event.start);
+  const details = [
+    EVENT_TYPE_LABELS[event.type],
+    `${formatDate(start)}, ${formatTime(start)}`,
+    event.location,
+  ];
+  return {
+    id: event.id,
+    title: event.title,
+    body: details.filter(Boolean).join(' · '),
+    triggerAt,
+    data: { eventId: event.id },
+  };
+}
+
+function useDueNotifications(): ScheduledNotification[] {
+  const isSignedOut = useAuthStatus() === 'signedOut';
+  const [leadMinutes] = usePreference('reminderLeadMinutes');
+  const schedule = useUpcomingSchedule('allClubs');
+  const nowMs = useCurrentMinute();
+  const locale = useLocale();
+  return useMemo(() => {
+    if (isSignedOut || leadMinutes === null) {
+      return [];
+    }
+    const maxCount = MAX_PENDING_COUNTS.eventReminders;
+    return listReminders(schedule, leadMinutes, nowMs, maxCount).map(reminder =>
+      toNotification(reminder, locale),
+    );
+  }, [isSignedOut, leadMinutes, schedule, nowMs, locale]);
+}
+
+function useReminderScheduling() {
+  const { notifications } = useServices();
+  const dueNotifications = useDueNotifications();
+  const getDueNotifications = useEffectEvent(() => dueNotifications);
+  const signature = JSON.stringify(dueNotifications);
+
+  useEffect(() => {
+    async function scheduleReminders() {
+      const isNeeded = getDueNotifications().length > 0;
+      if (
+        isNeeded &&
+        (await notifications.getPermission()) === 'undetermined'
+      ) {
+        await notifications.requestPermission();
+      }
+      await notifications.replaceScheduled(
+        'eventReminders',
+        getDueNotifications(),
+      );
+    }
+    void scheduleReminders();
+    // Permission may have been granted in the system's settings.
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        void scheduleReminders();
+      }
+    });
+    return () => subscription.remove();
+  }, [notifications, signature]);
+}
+
+function useReminderPresses() {
+  const { notifications } = useServices();
+  const navigation = useNavigation();
+  const isReady = useAuthStatus() === 'ready';
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    return notifications.onPress('eventReminders', ({ eventId }) => {
+      if (eventId) {
+        navigation.navigate('EventDetails', { eventId });
+      }
+    });
+  }, [notifications, navigation, isReady]);
+}
+
+/**
+ * Keeps the device's reminders equal to the next events of all the user's clubs, and
+ * opens an event when its reminder is pressed. It must stay mounted while signed out,
+ * which is when it clears them: Android also unmounts the app when it is merely closed.
+ */
+export function useEventReminders(): void {
+  useReminderScheduling();
+  useReminderPresses();
+}
