@@ -78,10 +78,11 @@ export class TestApp {
     name: Name,
     params?: RootParameters[Name],
   ): Promise<void> {
-    const [{ props }] = screen.UNSAFE_root.findAll(
-      (node: { props: object }) => 'navigation' in node.props && 'route' in node.props,
+    const [firstScreen] = screen.UNSAFE_root.findAll(
+      ({ props }) => 'navigation' in props && 'route' in props,
     );
-    const navigation: NavigationProp<RootParameters> = props.navigation;
+    const navigation: NavigationProp<RootParameters> =
+      firstScreen?.props.navigation;
     await act(async () =>
       navigation.dispatch({ type: 'NAVIGATE', payload: { name, params } }),
     );
@@ -104,6 +105,9 @@ export class TestApp {
   }
 
   private getNetworkState(): NetInfoState {
-    return { type: 'wifi', isConnected: !this.server.isOffline } as NetInfoState;
+    return {
+      type: 'wifi',
+      isConnected: !this.server.isOffline,
+    } as NetInfoState;
   }
 }

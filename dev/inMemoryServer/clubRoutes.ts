@@ -7,7 +7,12 @@ const FAKE_RECEIPT_PATTERN = /^fake:[^:]+:(active|canceled|expired):(.+)$/;
 
 export function createClubRoutes(database: Database): Routes {
   function createExport(clubId: string, id: string): Schemas['ClubExport'] {
-    return { id, clubId, status: 'pending', createdAt: database.getTimestamp() };
+    return {
+      id,
+      clubId,
+      status: 'pending',
+      createdAt: database.getTimestamp(),
+    };
   }
 
   return {

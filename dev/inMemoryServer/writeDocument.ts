@@ -25,7 +25,10 @@ export function writeDocument(
   request: ClubDocument,
 ): WriteResult {
   const stored = database.documents.get(request.id);
-  const updatedMs = Math.min(Date.parse(request.updatedAt), database.getTimeMs());
+  const updatedMs = Math.min(
+    Date.parse(request.updatedAt),
+    database.getTimeMs(),
+  );
   const write: ClubDocument = {
     ...request,
     updatedAt: new Date(updatedMs).toISOString(),
