@@ -4,21 +4,32 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, type Configuration } from 'react-native-mmkv';
 import { v4 as createUuid } from 'uuid';
 import type { KeyValueStorage } from './types';
 
 const SECURE_STORAGE_ID = 'secure';
 const KEYCHAIN_SERVICE = 'app.chalkline.storage-key';
 
+/** MMKV's own methods throw when they are detached from their instance. */
+function openMmkv(configuration: Configuration): KeyValueStorage {
+  const mmkv = createMMKV(configuration);
+  return {
+    getString: key => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: key => mmkv.remove(key),
+    getAllKeys: () => mmkv.getAllKeys(),
+  };
+}
+
 /** Holds unsent edits, so a damaged file is salvaged. */
 export function openStorage(): KeyValueStorage {
-  return createMMKV({ id: 'storage', recoveryStrategy: 'recover-on-error' });
+  return openMmkv({ id: 'storage', recoveryStrategy: 'recover-on-error' });
 }
 
 /** A partly recovered cache would have gaps behind its cursor, so a damaged file is discarded. */
 export function openCacheStorage(): KeyValueStorage {
-  return createMMKV({ id: 'cache', recoveryStrategy: 'discard-on-error' });
+  return openMmkv({ id: 'cache', recoveryStrategy: 'discard-on-error' });
 }
 
 async function readEncryptionKey(): Promise<string | null> {
@@ -47,7 +58,7 @@ async function createEncryptionKey(): Promise<string> {
 export async function openSecureStorage(): Promise<KeyValueStorage> {
   const encryptionKey =
     (await readEncryptionKey()) ?? (await createEncryptionKey());
-  return createMMKV({
+  return openMmkv({
     id: SECURE_STORAGE_ID,
     encryptionKey,
     encryptionType: 'AES-256',
