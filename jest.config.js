@@ -49,7 +49,7 @@ module.exports = {
     {
       ...common,
       displayName: 'unit',
-      testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
+      testMatch: ['**/*.test.ts', '!**/*.server.test.ts', '!**/phoneBuild/*'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),
@@ -58,6 +58,11 @@ module.exports = {
       displayName: 'server',
       testMatch: ['**/*.server.test.ts'],
       testEnvironment: '<rootDir>/test/setup/ApiServerEnvironment.ts',
+    },
+    {
+      ...common,
+      displayName: 'phoneBuild',
+      testMatch: ['**/phoneBuild/*.test.ts'],
     },
   ],
 };

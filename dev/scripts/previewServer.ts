@@ -11,19 +11,20 @@ import {
 } from './processes';
 
 function createViteCommand(args: string[], serverUrl: string): Command {
-  return {
-    ...createPackageCommand('vite', [
+  return createPackageCommand(
+    'vite',
+    [
       ...args,
       '--config=dev/preview/vite.config.mts',
       '--mode=development',
       '--logLevel=warn',
-    ]),
-    env: {
+    ],
+    {
       CHALKLINE_SERVER_URL: serverUrl,
       CHROMIUM_PATH: findChromium(),
       NODE_ENV: 'development',
     },
-  };
+  );
 }
 
 function getListenArgs(port: number): string[] {

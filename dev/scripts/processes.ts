@@ -24,9 +24,13 @@ export interface RunningServer {
 }
 
 /** The command that runs an installed package's executable. */
-export function createPackageCommand(name: string, args: string[]): Command {
+export function createPackageCommand(
+  name: string,
+  args: string[],
+  env?: Command['env'],
+): Command {
   const scriptPath = resolve(PROJECT_DIRECTORY, 'node_modules/.bin', name);
-  return { executable: process.execPath, args: [scriptPath, ...args] };
+  return { executable: process.execPath, args: [scriptPath, ...args], env };
 }
 
 function spawnCommand({ executable, args = [], cwd, env }: Command) {
