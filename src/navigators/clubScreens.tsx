@@ -12,7 +12,6 @@ import { PdfPreviewScreen } from '../screens/PdfPreview/PdfPreviewScreen';
 import { PresentationScreen } from '../screens/Presentation/PresentationScreen';
 import { RunSessionScreen } from '../screens/Session/RunSessionScreen';
 import { SessionBuilderScreen } from '../screens/Session/SessionBuilderScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SubscriptionScreen } from '../screens/Subscription/SubscriptionScreen';
 import { ConflictReviewScreen } from '../screens/Sync/ConflictReviewScreen';
 import { RecentlyDeletedScreen } from '../screens/Sync/RecentlyDeletedScreen';
@@ -20,7 +19,6 @@ import { SyncStatusScreen } from '../screens/Sync/SyncStatusScreen';
 import { TeamEditorScreen } from '../screens/Teams/TeamEditorScreen';
 import { TeamsScreen } from '../screens/Teams/TeamsScreen';
 import { Stack } from './Stack';
-import { TabNavigator } from './TabNavigator';
 
 /** A drag on a board must not be taken for the swipe that goes back. */
 const boardOptions = { gestureEnabled: false, animation: 'fade' } as const;
@@ -28,7 +26,6 @@ const boardOptions = { gestureEnabled: false, animation: 'fade' } as const;
 /** The screens of a signed-in member of a club. */
 export const clubScreens = (
   <Stack.Group>
-    <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="ExerciseDetails" component={ExerciseDetailsScreen} />
     <Stack.Screen name="ExerciseForm" component={ExerciseFormScreen} />
     <Stack.Screen
@@ -66,7 +63,6 @@ export const clubScreens = (
     <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
     <Stack.Screen name="Staff" component={StaffScreen} />
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="ConflictReview" component={ConflictReviewScreen} />
     <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -17,7 +17,13 @@ type PlanParameters = { eventId?: string; date?: string; teamId?: string };
 
 export type RootParameters = {
   Welcome: undefined;
-  Onboarding: undefined;
+  EnterCode: {
+    email: string;
+    purpose: 'signIn' | 'resetPassword' | 'confirmEmail';
+  };
+  SignInLink: { token: string };
+  NewPassword: { reason: 'forgotten' | 'cleared' };
+  Invite: { token: string };
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
 
   ExerciseDetails: { exerciseId: string };
@@ -53,7 +59,13 @@ export type RootParameters = {
   TeamEditor: { teamId?: string } | undefined;
   Staff: undefined;
   Subscription: undefined;
+  ClubSettings: undefined;
+
   Settings: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  Support: { draft?: string } | undefined;
+  DeleteAccount: undefined;
 
   SyncStatus: undefined;
   ConflictReview: {

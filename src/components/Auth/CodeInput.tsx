@@ -1,4 +1,4 @@
-import { useRef, type Ref, useImperativeHandle } from 'react';
+import type { RefObject } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { CODE_LENGTH, extractCode } from '../../domain/account/schemas';
 import {
@@ -10,30 +10,30 @@ import {
   useTheme,
 } from '../../theme';
 
+export type CodeInputRef = OtpInputRef;
+
 interface CodeInputProps {
   isInvalid: boolean;
-  onFilled: (code: string) => void;
-  ref: Ref<Pick<OtpInputRef, 'clear'>>;
+  onChange: (code: string) => void;
+  ref: RefObject<CodeInputRef | null>;
 }
 
 /** The boxes of a mailed code. A pasted code may hold spaces or surrounding text. */
-export function CodeInput({ isInvalid, onFilled, ref }: CodeInputProps) {
+export function CodeInput({ isInvalid, onChange, ref }: CodeInputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const inputRef = useRef<OtpInputRef>(null);
-  useImperativeHandle(ref, () => ({ clear: () => inputRef.current?.clear() }));
   return (
     <OtpInput
-      ref={inputRef}
+      ref={ref}
       numberOfDigits={CODE_LENGTH}
       focusColor={colors.primary}
-      onFilled={onFilled}
+      onTextChange={onChange}
       textProps={{ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }}
       textInputProps={{
         'aria-label': 'Code',
         keyboardAppearance: isDark ? 'dark' : 'light',
         maxLength: undefined,
-        onChangeText: text => inputRef.current?.setValue(extractCode(text)),
+        onChangeText: text => ref.current?.setValue(extractCode(text)),
       }}
       theme={{
         containerStyle: styles.boxes,

@@ -5,8 +5,12 @@ import { SystemBars } from 'react-native-edge-to-edge';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import type { Sport } from '../../domain/documents/types';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { Text } from '../ui';
+import { HeroBoard } from './HeroBoard';
+import { Logo } from './Logo';
 
 const MAX_FORM_WIDTH = 460;
 const MIN_HERO_HEIGHT = 170;
@@ -34,15 +38,21 @@ function Scrim() {
 }
 
 interface HeroLayoutProps {
-  /** Fills the area behind `heading`. */
-  backdrop: ReactNode;
-  /** Text in the `onNavy` colors. */
-  heading: ReactNode;
+  /** The sport of the board behind the title. */
+  sport?: Sport;
+  /** The logo is shown when it is omitted. */
+  title?: string;
+  subtitle: string;
   children: ReactNode;
 }
 
 /** A screen with a board above its form, or beside it in a landscape window. */
-export function HeroLayout({ backdrop, heading, children }: HeroLayoutProps) {
+export function HeroLayout({
+  sport = 'football',
+  title,
+  subtitle,
+  children,
+}: HeroLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -56,10 +66,21 @@ export function HeroLayout({ backdrop, heading, children }: HeroLayoutProps) {
         { paddingTop: insets.top, paddingLeft: insets.left },
       ]}
     >
-      <View style={StyleSheet.absoluteFill}>{backdrop}</View>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <HeroBoard sport={sport} />
+      </View>
       <Scrim />
       <View style={[styles.heading, !isSideBySide && styles.centered]}>
-        {heading}
+        {title ? (
+          <Text role="heading" variant="title" color="onNavy">
+            {title}
+          </Text>
+        ) : (
+          <Logo />
+        )}
+        <Text color="onNavySecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
       </View>
     </View>
   );
@@ -100,6 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   sideHero: { flex: 1, justifyContent: 'flex-end' },
   heading: { gap: spacing.sm, padding: 20, paddingBottom: spacing.xl },
+  subtitle: { fontSize: 16 },
   centered: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   bottomPanel: {
     borderTopLeftRadius: radii.sheet,

@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Sport } from '../../domain/documents/types';
+import { buildTemplateExercise } from '../../domain/templates/buildTemplate';
+import { listTemplates } from '../../domain/templates/templates';
+import { LoopingBoard } from '../BoardPlayer/LoopingBoard';
+
+const HERO_TEMPLATE_IDS: string[] = ['football-overlap'];
+
+/** A play of `sport` that loops behind a heading while its screen is in front. */
+export function HeroBoard({ sport }: { sport: Sport }) {
+  const isFocused = useIsFocused();
+  const board = useMemo(() => {
+    const templates = listTemplates(sport);
+    const template =
+      templates.find(({ id }) => HERO_TEMPLATE_IDS.includes(id)) ??
+      templates[0];
+    return template && buildTemplateExercise(template);
+  }, [sport]);
+  return (
+    board && (
+      <LoopingBoard
+        key={sport}
+        board={board}
+        isPaused={!isFocused}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}

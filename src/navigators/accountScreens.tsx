@@ -1,0 +1,27 @@
+import { InviteScreen } from '../screens/Auth/InviteScreen';
+import { NewPasswordScreen } from '../screens/Auth/NewPasswordScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SignedInRoot } from './SignedInRoot';
+import { Stack } from './Stack';
+
+/** The screens of a signed-in user, with or without a club. */
+export const accountScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Tabs"
+      component={SignedInRoot}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen
+      name="Invite"
+      component={InviteScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+    <Stack.Screen
+      name="NewPassword"
+      component={NewPasswordScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+  </Stack.Group>
+);
