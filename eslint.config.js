@@ -72,6 +72,7 @@ module.exports = [
       '.cache/',
       'android/',
       'ios/',
+      'screenshots/',
       'server/',
       'src/generated/',
       'test-results/',
@@ -86,6 +87,15 @@ module.exports = [
     },
   },
   {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
@@ -95,8 +105,8 @@ module.exports = [
     },
   },
   {
-    // Styles that depend on the theme or on layout are built where they are used.
     rules: {
+      // Styles that depend on the theme or on layout are built where they are used.
       'react-native/no-inline-styles': 'off',
       'no-void': ['error', { allowAsStatement: true }],
     },

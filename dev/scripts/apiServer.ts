@@ -30,6 +30,7 @@ export async function startApiServer(
       cwd,
       env: {
         DATABASE_URL,
+        LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
         HTTP_ADDR: `127.0.0.1:${port}`,
         PUBLIC_URL: `http://127.0.0.1:${port}`,
         ...env,

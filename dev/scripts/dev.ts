@@ -1,4 +1,6 @@
 import { parseArgs } from 'node:util';
+import { seedDemoClub } from '../demo/seedDemoClub';
+import { TEST_LOGINS, type TestLogin } from '../demo/testLogins';
 import { startApiServer } from './apiServer';
 import { startLivePreview } from './previewServer';
 import { createPackageCommand, startServer } from './processes';
@@ -14,6 +16,10 @@ function startMetro() {
   );
 }
 
+function formatLogin({ role, email, password }: TestLogin): string {
+  return `  ${role.padEnd(10)}${email.padEnd(28)}${password}`;
+}
+
 async function runDevelopmentServers() {
   const { values: options } = parseArgs({
     options: { 'no-metro': { type: 'boolean' } },
@@ -24,6 +30,7 @@ async function runDevelopmentServers() {
   const [preview, metro] = await Promise.all([
     startLivePreview(PREVIEW_PORT, api.url),
     options['no-metro'] ? null : startMetro(),
+    seedDemoClub(api.url),
   ]);
 
   console.log(`
@@ -33,6 +40,10 @@ Chalkline is running. Ctrl+C stops it.
   Server    ${api.url}
   Mailbox   ${api.url}/dev/mailbox
   Metro     ${metro?.url ?? 'not started'}
+
+Test logins
+
+${TEST_LOGINS.map(formatLogin).join('\n')}
 `);
 
   const servers = [api, preview, metro].filter(server => server !== null);
