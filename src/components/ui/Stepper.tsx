@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { parseQuantity, type QuantityUnit } from '../../domain/quantity';
 import {
@@ -42,6 +42,7 @@ export function Stepper({
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const [typedText, setTypedText] = useState<string>();
+  const valueBeforeTypingRef = useRef(value);
   const formatValue = (count: number) =>
     unit ? `${count} ${unit}` : String(count);
 
@@ -53,9 +54,13 @@ export function Stepper({
   }
 
   function handleTextChange(text: string) {
+    if (typedText === undefined) {
+      valueBeforeTypingRef.current = value;
+    }
     setTypedText(text);
-    const count = parseInRange(text);
-    if (count !== undefined) {
+    // An entry such as 25 with a maximum of 20 must not leave its first digit behind.
+    const count = parseInRange(text) ?? valueBeforeTypingRef.current;
+    if (count !== value) {
       onChange(count);
     }
   }

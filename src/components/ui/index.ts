@@ -5,6 +5,7 @@ export * from './Banner';
 export * from './BottomBar';
 export * from './Button';
 export * from './Card';
+export * from './CardGrid';
 export * from './CheckMark';
 export * from './Chip';
 export * from './Columns';
