@@ -1,4 +1,4 @@
-import { memo, type ComponentProps } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -43,6 +43,7 @@ const TokenDrawing = memo(
 interface TokenSpriteProps extends ComponentProps<typeof Animated.View> {
   item: BoardItem;
   viewport: Viewport;
+  children?: ReactNode;
 }
 
 /** One token in its own `<Svg>`, centered on the origin, so that a transform moves it without redrawing. */
@@ -50,6 +51,7 @@ export function TokenSprite({
   item,
   viewport,
   style,
+  children,
   ...viewProps
 }: TokenSpriteProps) {
   const extent = Math.max(MIN_TOUCH_SIZE / 2, getTokenExtent(item, viewport));
@@ -60,6 +62,7 @@ export function TokenSprite({
       style={[styles.sprite, { left: -extent, top: -extent }, style]}
     >
       <TokenDrawing item={item} viewport={viewport} extent={extent} />
+      {children}
     </Animated.View>
   );
 }
