@@ -23,6 +23,8 @@ export interface Playback {
   /** The playhead. It advances on the UI thread, with no React render. */
   timeMs: SharedValue<number>;
   isPlaying: boolean;
+  /** True from playing to the end until the next command. */
+  hasEnded: boolean;
   isLooping: boolean;
   speed: number;
   /** Plays to the end, or as far as `stopMs`. From the end it starts again. */
@@ -36,8 +38,6 @@ export interface Playback {
 
 interface PlaybackOptions {
   isInitiallyLooping?: boolean;
-  /** Runs when playback reaches the end without looping. */
-  onEnd?: () => void;
 }
 
 /** One uninterrupted advance of the playhead. */
@@ -48,12 +48,13 @@ interface Run {
 
 export function usePlayback(
   frames: readonly Frame[],
-  { isInitiallyLooping = false, onEnd }: PlaybackOptions = {},
+  { isInitiallyLooping = false }: PlaybackOptions = {},
 ): Playback {
   const timeline = useMemo(() => buildTimeline(frames), [frames]);
   const { durationMs } = timeline;
   const timeMs = useSharedValue(0);
   const [run, setRun] = useState<Run>();
+  const [hasEnded, setHasEnded] = useState(false);
   const [isLooping, setIsLooping] = useState(isInitiallyLooping);
   const [speed, setSpeed] = useState(1);
 
@@ -64,9 +65,7 @@ export function usePlayback(
     const finishRun = () => {
       const hasReachedEnd = run.stopMs === undefined;
       setRun(hasReachedEnd && isLooping ? { isLoopRestart: true } : undefined);
-      if (hasReachedEnd && !isLooping) {
-        onEnd?.();
-      }
+      setHasEnded(hasReachedEnd && !isLooping);
     };
     const stopMs = run.stopMs ?? durationMs;
     const isRestart = timeMs.get() >= durationMs && run.stopMs === undefined;
@@ -101,22 +100,29 @@ export function usePlayback(
         : advance,
     );
     return () => cancelAnimation(timeMs);
-  }, [run, durationMs, speed, isLooping, onEnd, timeMs]);
+  }, [run, durationMs, speed, isLooping, timeMs]);
 
-  const play = useCallback((stopMs?: number) => setRun({ stopMs }), []);
-  const pause = useCallback(() => setRun(undefined), []);
+  const play = useCallback((stopMs?: number) => {
+    setRun({ stopMs });
+    setHasEnded(false);
+  }, []);
+  const pause = useCallback(() => {
+    setRun(undefined);
+    setHasEnded(false);
+  }, []);
   const seek = useCallback(
     (targetMs: number) => {
-      setRun(undefined);
+      pause();
       timeMs.set(targetMs);
     },
-    [timeMs],
+    [pause, timeMs],
   );
 
   return {
     timeline,
     timeMs,
     isPlaying: run !== undefined && durationMs > 0,
+    hasEnded,
     isLooping,
     speed,
     play,

@@ -103,3 +103,23 @@ export function convertBoard(
   }));
   return resolveBoard({ sport, surface, frames });
 }
+
+/** The surface that a new board of `sport` starts on. Basketball is mostly coached at one end. */
+export function createDefaultSurface(
+  sport: Sport,
+  hockeyVariant: Surface['variant'],
+): Surface {
+  return sport === 'hockey'
+    ? { view: 'full', variant: hockeyVariant }
+    : { view: sport === 'basketball' ? 'half' : 'full' };
+}
+
+/** `surface` with its view kept, and the variant that `sport` calls for. */
+export function adaptSurface(
+  surface: Surface | undefined,
+  sport: Sport,
+  hockeyVariant: Surface['variant'],
+): Surface {
+  const { variant = hockeyVariant, ...view } = surface ?? {};
+  return sport === 'hockey' ? { ...view, variant } : view;
+}

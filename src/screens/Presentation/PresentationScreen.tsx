@@ -1,9 +1,26 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { BoardSkeleton } from '../../components/BoardPlayer/BoardSkeleton';
+import { MissingDocument } from '../../components/ui';
+import { useOpenedDocument } from '../../hooks/useOpenedDocument';
+import type { ScreenProps } from '../../navigators/routeParameters';
+import { ThemeProvider } from '../../theme';
+import { Presentation } from './Presentation';
 
-export function PresentationScreen() {
+export function PresentationScreen({ route }: ScreenProps<'Presentation'>) {
+  const { document: exercise, status } = useOpenedDocument(
+    'exercise',
+    route.params.exerciseId,
+  );
+  if (status === 'loading') {
+    return <BoardSkeleton />;
+  }
+  if (!exercise || status === 'deleted') {
+    return (
+      <MissingDocument title="Exercise" isDeleted={status === 'deleted'} />
+    );
+  }
   return (
-    <Screen>
-      <ScreenHeader title="Presentation" />
-    </Screen>
+    <ThemeProvider name="navy">
+      <Presentation exercise={exercise} />
+    </ThemeProvider>
   );
 }

@@ -1,0 +1,59 @@
+import { useEffect, useState } from 'react';
+import { showFlash } from '../../services/flashMessage';
+import { END_HOLD_MS, usePlayback } from '../BoardPlayer/usePlayback';
+import type { BoardEditor } from './useBoardEditor';
+
+/** Playback inside the editor. The board returns to editing at the end, or at any edit or change of frame or tool. */
+export function useEditorPlayback({
+  board,
+  frameIndex,
+  tool,
+  selectItem,
+}: BoardEditor) {
+  const playback = usePlayback(board.frames);
+  const { timeline, isPlaying, hasEnded, play, pause, seek } = playback;
+  const [startState, setStartState] =
+    useState<Pick<BoardEditor, 'board' | 'frameIndex' | 'tool'>>();
+  const isActive =
+    startState?.board === board &&
+    startState.frameIndex === frameIndex &&
+    startState.tool === tool;
+  if (startState && !isActive) {
+    setStartState(undefined);
+  }
+
+  useEffect(() => {
+    if (!isActive) {
+      seek(0);
+    }
+  }, [isActive, seek]);
+
+  useEffect(() => {
+    const timer = hasEnded
+      ? setTimeout(() => setStartState(undefined), END_HOLD_MS)
+      : undefined;
+    return () => clearTimeout(timer);
+  }, [hasEnded]);
+
+  function togglePlayback() {
+    if (timeline.durationMs === 0) {
+      showFlash({
+        type: 'info',
+        message:
+          'Nothing moves yet. Draw a pass or a run from a player, or add a frame.',
+      });
+    } else if (isPlaying) {
+      pause();
+    } else {
+      selectItem(undefined);
+      setStartState({ board, frameIndex, tool });
+      play();
+    }
+  }
+
+  return {
+    activePlayback: isActive ? playback : undefined,
+    togglePlayback,
+    stopPlayback: () => setStartState(undefined),
+  };
+}
