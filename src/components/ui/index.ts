@@ -21,6 +21,7 @@ export * from './ListRow';
 export * from './MenuSheet';
 export * from './MissingDocument';
 export * from './PickerField';
+export * from './PlainTextInput';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScrollContent';

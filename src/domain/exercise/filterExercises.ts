@@ -1,5 +1,5 @@
 import type { Exercise, Sport } from '../documents/types';
-import { createSearchMatcher, foldText } from '../text';
+import { createItemSearch } from '../search';
 
 export type ListedExercise = Pick<
   Exercise,
@@ -21,17 +21,9 @@ export interface ExerciseFilter {
   tags?: readonly string[];
 }
 
-const searchTexts = new WeakMap<ListedExercise, string>();
-
-function getSearchText(exercise: ListedExercise): string {
-  let searchText = searchTexts.get(exercise);
-  if (searchText === undefined) {
-    const { title, tags, objectives } = exercise;
-    searchText = foldText([title, ...tags, ...objectives].join('\n'));
-    searchTexts.set(exercise, searchText);
-  }
-  return searchText;
-}
+const searchExercises = createItemSearch<ListedExercise>(
+  ({ title, tags, objectives }) => [title, ...tags, ...objectives],
+);
 
 function hasTag(exercise: ListedExercise, lowerCaseTag: string): boolean {
   return exercise.tags.some(tag => tag.toLowerCase() === lowerCaseTag);
@@ -42,13 +34,11 @@ export function filterExercises<Listed extends ListedExercise>(
   exercises: readonly Listed[],
   { query = '', sport, kind, tags = [] }: ExerciseFilter,
 ): Listed[] {
-  const matchesQuery = createSearchMatcher(query);
   const lowerCaseTags = tags.map(tag => tag.toLowerCase());
-  return exercises.filter(
+  return searchExercises(exercises, query).filter(
     exercise =>
       (!sport || exercise.sport === sport) &&
       (!kind || exercise.kind === kind) &&
-      lowerCaseTags.every(tag => hasTag(exercise, tag)) &&
-      (!query || matchesQuery(getSearchText(exercise))),
+      lowerCaseTags.every(tag => hasTag(exercise, tag)),
   );
 }
