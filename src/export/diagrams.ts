@@ -10,7 +10,9 @@ import { getSurfaceKind } from '../domain/surfaces/geometry';
 import { html, renderDrawing, type Html, type HtmlValue } from './html';
 
 const LEGEND_SAMPLE_SIZE = { width: 34, height: 14 };
-const DIAGRAM_ASPECT_RATIO = 1.5;
+const DEFAULT_ASPECT_RATIO = 1.5;
+/** Frames in a single row of three are narrow, and have the room to be taller. */
+const SINGLE_ROW_ASPECT_RATIO = 1.1;
 /** The width at which tokens are drawn in a good proportion. CSS scales the result. */
 const DIAGRAM_WIDTH = 330;
 
@@ -28,10 +30,11 @@ figcaption { margin-top: 2px; font-size: 10px; line-height: 1.3; }
 export function renderDiagram(
   board: Board,
   options: Omit<BoardDrawingOptions, 'paletteName'> = {},
+  aspectRatio = DEFAULT_ASPECT_RATIO,
 ): Html {
   const size = {
     width: DIAGRAM_WIDTH,
-    height: DIAGRAM_WIDTH / DIAGRAM_ASPECT_RATIO,
+    height: Math.round(DIAGRAM_WIDTH / aspectRatio),
   };
   const drawing = buildBoardDrawing(board, size, {
     ...options,
@@ -59,10 +62,12 @@ export function renderGrid(
 
 /** Every frame of `board`, numbered and with its note. */
 export function renderFrameGrid(board: Board, columnCount: number): Html {
+  const isSingleRow = columnCount === 3 && board.frames.length === 3;
+  const aspectRatio = isSingleRow ? SINGLE_ROW_ASPECT_RATIO : undefined;
   const figures = board.frames.map(
     ({ note }, frameIndex) =>
       html`<figure>
-        ${renderDiagram(board, { frameIndex, crop: 'board' })}
+        ${renderDiagram(board, { frameIndex, crop: 'board' }, aspectRatio)}
         <b class="frame-number">${frameIndex + 1}</b>
         <figcaption>${note}</figcaption>
       </figure>`,

@@ -3,6 +3,7 @@ import type { SessionEntry, TrainingSession } from '../documents/types';
 export const MAX_ENTRY_COUNT = 50;
 export const MAX_ENTRY_NOTE_LENGTH = 500;
 export const MAX_ENTRY_DURATION_MIN = 600;
+export const SESSION_FULL_MESSAGE = `A session can have up to ${MAX_ENTRY_COUNT} exercises and breaks.`;
 
 export type SessionOrder = Pick<TrainingSession, 'exerciseIds' | 'entries'>;
 export type EntryFields = Omit<SessionEntry, 'id'>;

@@ -1,7 +1,8 @@
 import { getIntensityLabel } from '../exercise/intensity';
 import type { ExerciseTiming } from '../exercise/timing';
-import { formatClock } from '../time';
-import { getIntervalTiming, type ResolvedEntry } from './resolveSession';
+import { formatCount } from '../text';
+import { formatClock, formatMinutes } from '../time';
+import { getIntervalTiming, type ResolvedEntry, type ResolvedSession } from './resolveSession';
 
 const CONTINUOUS_LABEL = 'Continuous';
 
@@ -38,4 +39,12 @@ export function formatEntrySummary(resolvedEntry: ResolvedEntry): string {
     timing ? `${timing.series} × ${timing.reps}` : CONTINUOUS_LABEL,
     ...(exercise.intensity ? [getIntensityLabel(exercise.intensity)] : []),
   ].join(' · ');
+}
+
+/** Formats "68 min · 4 exercises". */
+export function formatSessionTotals(resolved: ResolvedSession): string {
+  const { totalMin, exerciseCount } = resolved;
+  return exerciseCount === 0
+    ? 'No exercises yet'
+    : `${formatMinutes(totalMin)} · ${formatCount(exerciseCount, 'exercise')}`;
 }

@@ -4,6 +4,7 @@ import type { ExerciseTiming } from '../exercise/timing';
 import { getEntries, type SessionOrder } from './entries';
 
 export const EMPTY_SESSION_MESSAGE = 'Add at least one exercise';
+export const DEFAULT_TEXT_ENTRY_TITLE = 'Break';
 
 /** The fields of an exercise that a session's totals and timer depend on. */
 export type PlannedExercise = ExerciseTiming &
@@ -38,10 +39,10 @@ function resolveEntry<Planned extends PlannedExercise>(
   const base = { entry, startMin, durationMin: 0, plannedLoad: 0 };
   if (entry.exerciseId === undefined) {
     const { title, durationMin = 0 } = entry;
-    return { ...base, kind: 'text', title: title || 'Break', durationMin };
+    return { ...base, kind: 'text', title: title?.trim() || DEFAULT_TEXT_ENTRY_TITLE, durationMin };
   }
   if (!exercise || exercise.deleted) {
-    return { ...base, kind: 'removed', title: exercise?.title ?? 'Exercise' };
+    return { ...base, kind: 'removed', title: exercise?.title ?? 'Unknown exercise' };
   }
   const durationMin = entry.durationMin ?? exercise.durationMin;
   return {

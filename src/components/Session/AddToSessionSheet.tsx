@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TrainingSession } from '../../domain/documents/types';
+import { splitPlansByDate } from '../../domain/planSections';
+import { addExercises, countFreeEntries, SESSION_FULL_MESSAGE } from '../../domain/session/entries';
+import { formatSessionTotals } from '../../domain/session/entryText';
+import { searchSessions } from '../../domain/session/searchSessions';
+import { useDocumentActions } from '../../hooks/useDocumentActions';
+import { useDocumentSummaries, useDocumentSummaryMap } from '../../hooks/useDocumentSummaries';
+import { useLocale } from '../../hooks/useLocale';
+import { useSessionResolver } from '../../hooks/useResolvedSession';
+import { useToday } from '../../hooks/useToday';
+import { showFlash } from '../../services/flashMessage';
+import { spacing } from '../../theme';
+import { DateTile } from '../Plans/DateTile';
+import { Button, Icon, ListRow, SearchField, Sheet, Text } from '../ui';
+
+interface SessionChoicesProps {
+  exerciseId: string;
+  onChoose: (session: TrainingSession) => void;
+}
+
+function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
+  const today = useToday();
+  const { formatDate } = useLocale();
+  const allSessions = useDocumentSummaries('session');
+  const exercises = useDocumentSummaryMap('exercise');
+  const resolve = useSessionResolver();
+  const [query, setQuery] = useState('');
+  const sessions = useMemo(() => {
+    const matches = searchSessions(allSessions, query, exercises);
+    const { upcoming, past } = splitPlansByDate(matches, today);
+    return [...upcoming, ...past];
+  }, [allSessions, query, exercises, today]);
+
+  function renderSession(session: TrainingSession) {
+    const isFull = countFreeEntries(session) === 0;
+    const details = [
+      formatDate(session.date, 'dayMonth'),
+      session.team,
+      formatSessionTotals(resolve(session)),
+      session.exerciseIds.includes(exerciseId) && 'Already added',
+    ];
+    return (
+      <ListRow
+        title={session.title}
+        subtitle={isFull ? SESSION_FULL_MESSAGE : details.filter(Boolean).join(' · ')}
+        leading={<DateTile date={session.date} isToday={session.date === today} />}
+        trailing={<Icon icon={Plus} />}
+        disabled={isFull}
+        onPress={() => onChoose(session)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder="Search sessions"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      <FlashList
+        data={sessions}
+        keyExtractor={session => session.id}
+        renderItem={({ item }) => renderSession(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center" style={styles.empty}>
+            {allSessions.length === 0
+              ? 'No sessions yet. Start one with this exercise.'
+              : 'No sessions match your search.'}
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+interface AddToSessionSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  exercise: { id: string };
+}
+
+/** Adds an exercise to the end of a saved session, or starts a new session with it. */
+export function AddToSessionSheet({ isOpen, onClose, exercise }: AddToSessionSheetProps) {
+  const navigation = useNavigation();
+  const { save } = useDocumentActions();
+  const [choice, setChoice] = useState<TrainingSession | 'new'>();
+
+  function addToSession(session: TrainingSession) {
+    // An unsaved draft of the session receives the change too, and may be full.
+    const isSaved = save(session, current =>
+      countFreeEntries(current) > 0 ? addExercises(current, [exercise.id]) : current,
+    );
+    if (isSaved) {
+      const onPress = () => navigation.navigate('SessionBuilder', { sessionId: session.id });
+      showFlash({ message: `Added to ${session.title}`, action: { label: 'Open', onPress } });
+    }
+  }
+
+  function handleClose() {
+    setChoice(undefined);
+    onClose();
+    if (choice === 'new') {
+      navigation.navigate('SessionBuilder', { exerciseIds: [exercise.id] });
+    } else if (choice) {
+      addToSession(choice);
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen && !choice}
+      onClose={handleClose}
+      title="Add to session"
+      isTall
+      footer={<Button label="New session" icon={Plus} onPress={() => setChoice('new')} />}
+    >
+      <SessionChoices exerciseId={exercise.id} onChoose={setChoice} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  empty: { padding: spacing.xl },
+});

@@ -1,0 +1,138 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Exercise, Sport } from '../../domain/documents/types';
+import { KIND_LABELS } from '../../domain/exercise/createExercise';
+import { filterExercises, type ExerciseFilter } from '../../domain/exercise/filterExercises';
+import { listTags } from '../../domain/exercise/tags';
+import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
+import { compareByRecency } from '../../store/selectors/summaries';
+import { spacing } from '../../theme';
+import { Chip, ChipRow, Column, EmptyState, SearchField, SportChips } from '../ui';
+import { ExercisePickerRow } from './ExercisePickerRow';
+
+const KINDS: Exercise['kind'][] = ['exercise', 'setPiece'];
+const MAX_TAG_CHIP_COUNT = 30;
+
+export interface ExercisePickerListProps {
+  /** The sport that is shown first. */
+  sport: Sport;
+  /** Lists only this kind. */
+  kind?: Exercise['kind'];
+  /** Marked as already added. They can be picked again. */
+  addedIds?: readonly string[];
+  pickedIds: readonly string[];
+  onToggle: (exerciseId: string) => void;
+  onCreate: () => void;
+}
+
+export function ExercisePickerList({
+  sport,
+  kind,
+  addedIds = [],
+  pickedIds,
+  onToggle,
+  onCreate,
+}: ExercisePickerListProps) {
+  const summaries = useDocumentSummaries('exercise');
+  const [filter, setFilter] = useState<ExerciseFilter>({ sport });
+  const library = useMemo(
+    () => filterExercises(summaries, { kind }).sort(compareByRecency),
+    [summaries, kind],
+  );
+  const tags = useMemo(
+    () => listTags(filterExercises(library, { sport: filter.sport })),
+    [library, filter.sport],
+  );
+  const exercises = useMemo(() => filterExercises(library, filter), [library, filter]);
+  const selectedTags = filter.tags ?? [];
+  const updateFilter = (changes: ExerciseFilter) => setFilter({ ...filter, ...changes });
+  const noun = KIND_LABELS[kind ?? 'exercise'].toLowerCase();
+
+  if (library.length === 0) {
+    return (
+      <EmptyState
+        icon={Shapes}
+        title={`No ${noun}s yet`}
+        message="Draw one on the board, and it will be here to pick."
+        action={{ label: `New ${noun}`, onPress: onCreate }}
+      />
+    );
+  }
+  const filterChips = (
+    <Column gap="xs" style={styles.chips}>
+      <SportChips
+        value={filter.sport}
+        onChange={chosenSport => updateFilter({ sport: chosenSport, tags: [] })}
+        onSelectAll={() => updateFilter({ sport: undefined, tags: [] })}
+      />
+      <ChipRow>
+        {(kind ? [] : KINDS).map(chipKind => (
+          <Chip
+            key={chipKind}
+            role="checkbox"
+            label={`${KIND_LABELS[chipKind]}s`}
+            isSelected={filter.kind === chipKind}
+            onPress={() => updateFilter({ kind: filter.kind === chipKind ? undefined : chipKind })}
+          />
+        ))}
+        {tags.slice(0, MAX_TAG_CHIP_COUNT).map(tag => (
+          <Chip
+            key={`#${tag}`}
+            role="checkbox"
+            label={tag}
+            isSelected={selectedTags.includes(tag)}
+            onPress={() =>
+              updateFilter({
+                tags: selectedTags.includes(tag)
+                  ? selectedTags.filter(other => other !== tag)
+                  : [...selectedTags, tag],
+              })
+            }
+          />
+        ))}
+      </ChipRow>
+    </Column>
+  );
+  return (
+    <>
+      <SearchField
+        placeholder={`Search ${noun}s`}
+        value={filter.query ?? ''}
+        onChangeText={query => updateFilter({ query })}
+        style={styles.search}
+      />
+      <FlashList
+        data={exercises}
+        keyExtractor={exercise => exercise.id}
+        renderItem={({ item }) => (
+          <ExercisePickerRow
+            exercise={item}
+            pickNumber={pickedIds.indexOf(item.id) + 1}
+            isAlreadyAdded={addedIds.includes(item.id)}
+            onPress={() => onToggle(item.id)}
+          />
+        )}
+        ListHeaderComponent={filterChips}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={`No ${noun}s found`}
+            message="Try other words, or another sport."
+            action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setFilter({}) }}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  chips: { gap: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,71 @@
+import { AccessibilityInfo } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import type { ResolvedEntry } from '../../domain/session/resolveSession';
+import { spacing } from '../../theme';
+import { EntryRow } from './EntryRow';
+
+const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up', offset: -1 },
+  { name: 'moveDown', label: 'Move down', offset: 1 },
+];
+
+interface SortableEntriesProps {
+  entries: ResolvedEntry[];
+  /** The scroll view that follows a row dragged to its edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onOpen: (entryId: string) => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+/** The rows of a session, reordered by holding and dragging or by accessibility actions. */
+export function SortableEntries({
+  entries,
+  scrollRef,
+  onOpen,
+  onMove,
+}: SortableEntriesProps) {
+  function renderRow(resolvedEntry: ResolvedEntry, index: number) {
+    const actions = MOVE_ACTIONS.filter(({ offset }) => entries[index + offset]);
+
+    function runAction(actionName: string) {
+      const action = actions.find(({ name }) => name === actionName);
+      if (action) {
+        const toIndex = index + action.offset;
+        onMove(index, toIndex);
+        AccessibilityInfo.announceForAccessibility(
+          `Moved to position ${toIndex + 1} of ${entries.length}`,
+        );
+      }
+    }
+
+    return (
+      <EntryRow
+        isMovable
+        resolvedEntry={resolvedEntry}
+        onPress={() => onOpen(resolvedEntry.entry.id)}
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
+      />
+    );
+  }
+
+  return (
+    <Sortable.Grid
+      data={entries}
+      keyExtractor={({ entry }) => entry.id}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      onDragEnd={({ fromIndex, toIndex }) =>
+        fromIndex !== toIndex && onMove(fromIndex, toIndex)
+      }
+      scrollableRef={scrollRef}
+      rowGap={spacing.sm}
+      overDrag="vertical"
+      enableActiveItemSnap={false}
+      activeItemScale={1.03}
+      inactiveItemOpacity={1}
+      hapticsEnabled
+    />
+  );
+}
