@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../calendar/dates';
 import { calculateExerciseSeconds } from '../exercise/timing';
 import {
   FIRST_INTERVAL,
@@ -8,7 +9,7 @@ import {
   type RunInterval,
 } from './runPlan';
 
-const MINUTE_MS = 60_000;
+const MAX_IDLE_MS = 120 * MS_PER_MINUTE;
 
 /**
  * A session being run. Times are milliseconds since the Unix epoch, so the state is
@@ -109,8 +110,8 @@ export function resumeRun(run: RunState, now: number): RunState {
 export function addMinute(run: RunState): RunState {
   return {
     ...run,
-    intervalMs: run.intervalMs + MINUTE_MS,
-    intervalEndsAt: run.intervalEndsAt + MINUTE_MS,
+    intervalMs: run.intervalMs + MS_PER_MINUTE,
+    intervalEndsAt: run.intervalEndsAt + MS_PER_MINUTE,
   };
 }
 
@@ -131,4 +132,10 @@ export function getSessionRemainingMs(run: RunState, now: number): number {
       (totalMs, block) => totalMs + calculateExerciseSeconds(block) * 1000,
       getBlockRemainingMs(run, now),
     );
+}
+
+/** False for a run that was paused or finished so long ago that the training is over. */
+export function isResumable(run: RunState, now: number): boolean {
+  const { pausedAt = now } = advanceRun(run, now);
+  return now - pausedAt < MAX_IDLE_MS;
 }
