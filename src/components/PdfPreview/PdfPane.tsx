@@ -8,7 +8,14 @@ import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { showFlash } from '../../services/flashMessage';
 import { PageSkeleton } from '../skeletons/PageSkeleton';
-import { BottomBar, Button, Column, EmptyState, ScrollContent, Text } from '../ui';
+import {
+  BottomBar,
+  Button,
+  Column,
+  EmptyState,
+  ScrollContent,
+  Text,
+} from '../ui';
 import { usePdfFile } from './usePdfFile';
 
 const PAPER_LABELS = { a4: 'A4', letter: 'Letter' };
@@ -24,7 +31,10 @@ export function PdfPane({ printout }: { printout: Printout }) {
     try {
       await share.shareFile({ uri: fileUri, mimeType: 'application/pdf' });
     } catch {
-      showFlash({ message: 'The PDF couldn’t be shared. Try again.', type: 'danger' });
+      showFlash({
+        message: 'The PDF couldn’t be shared. Try again.',
+        type: 'danger',
+      });
     }
   }
 
@@ -40,17 +50,28 @@ export function PdfPane({ printout }: { printout: Printout }) {
       </ScrollContent>
     );
   }
-  const pagesLabel = uri && pageCount ? formatCount(pageCount, 'page') : 'Preparing the pages';
+  const pagesLabel =
+    uri && pageCount ? formatCount(pageCount, 'page') : 'Preparing the pages';
   return (
     <>
       {uri ? (
-        <PdfView uri={uri} onLoad={setPageCount} onError={reportFailure} style={styles.pages} />
+        <PdfView
+          uri={uri}
+          onLoad={setPageCount}
+          onError={reportFailure}
+          style={styles.pages}
+        />
       ) : (
         <PageSkeleton />
       )}
       <BottomBar>
         <Column gap="sm">
-          <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
             {`${pagesLabel} · ${PAPER_LABELS[paperSize]}`}
           </Text>
           <Button

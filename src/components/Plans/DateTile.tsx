@@ -5,7 +5,13 @@ import { createThemedStyles, radii } from '../../theme';
 import { Text } from '../ui';
 
 /** A plan's weekday and day of the month. The control around it names the date. */
-export function DateTile({ date, isToday }: { date: DateKey; isToday: boolean }) {
+export function DateTile({
+  date,
+  isToday,
+}: {
+  date: DateKey;
+  isToday: boolean;
+}) {
   const styles = useStyles();
   const { formatDate } = useLocale();
   return (

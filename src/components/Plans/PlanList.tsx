@@ -56,7 +56,12 @@ export function PlanList<Plan extends { id: string; date: DateKey }>({
             {renderPlan(row.plan, row.plan.date === today)}
           </View>
         ) : (
-          <Text role="heading" variant="overline" color="textSecondary" style={styles.heading}>
+          <Text
+            role="heading"
+            variant="overline"
+            color="textSecondary"
+            style={styles.heading}
+          >
             {`${row.isPast ? 'Past' : 'Upcoming'} · ${formatDate(row.date, 'monthYear')}`}
           </Text>
         )

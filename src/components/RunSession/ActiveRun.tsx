@@ -19,7 +19,12 @@ interface ActiveRunProps {
 }
 
 /** A run from its start to its summary: the clock, the signals, and the question before leaving. */
-export function ActiveRun({ session, storedRun, onChange, onEnd }: ActiveRunProps) {
+export function ActiveRun({
+  session,
+  storedRun,
+  onChange,
+  onEnd,
+}: ActiveRunProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { keepAwake } = useServices();
@@ -29,7 +34,10 @@ export function ActiveRun({ session, storedRun, onChange, onEnd }: ActiveRunProp
 
   useIntervalVibration(run);
   useBackgroundSignals(storedRun);
-  useEffect(() => (isFinished ? undefined : keepAwake.acquire()), [isFinished, keepAwake]);
+  useEffect(
+    () => (isFinished ? undefined : keepAwake.acquire()),
+    [isFinished, keepAwake],
+  );
 
   async function confirmEnd(): Promise<boolean> {
     return (
@@ -57,7 +65,12 @@ export function ActiveRun({ session, storedRun, onChange, onEnd }: ActiveRunProp
   }
 
   if (run.finishedAt !== undefined) {
-    return <RunSummary title={session.title} elapsedMs={run.finishedAt - run.startedAt} />;
+    return (
+      <RunSummary
+        title={session.title}
+        elapsedMs={run.finishedAt - run.startedAt}
+      />
+    );
   }
   return (
     <RunTimer

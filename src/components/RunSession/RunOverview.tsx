@@ -15,8 +15,17 @@ import { WAITS_BETWEEN_BLOCKS } from '../../store/activeRun';
 import { EntryRow } from '../Session/EntryRow';
 import { EquipmentSection } from '../Session/EquipmentSection';
 import {
-  Banner, BottomBar, Button, Column, EmptyState, ListCard, ScreenHeader, ScrollContent,
-  Section, SwitchRow, Text,
+  Banner,
+  BottomBar,
+  Button,
+  Column,
+  EmptyState,
+  ListCard,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+  SwitchRow,
+  Text,
 } from '../ui';
 
 interface RunOverviewProps {
@@ -29,18 +38,26 @@ export function RunOverview({ session, onStart }: RunOverviewProps) {
   const navigation = useNavigation();
   const { notifications, links } = useServices();
   const resolved = useResolvedSession(session);
-  const [waitsBetweenBlocks, setWaitsBetweenBlocks] = usePersistedValue(WAITS_BETWEEN_BLOCKS);
+  const [waitsBetweenBlocks, setWaitsBetweenBlocks] =
+    usePersistedValue(WAITS_BETWEEN_BLOCKS);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   const blocks = buildRunBlocks(resolved.entries);
 
   useEffect(() => {
-    void notifications.getPermission().then(permission => setIsPermissionDenied(permission === 'denied'));
+    void notifications
+      .getPermission()
+      .then(permission => setIsPermissionDenied(permission === 'denied'));
   }, [notifications]);
 
   async function handleStart() {
     // The timer also works on screen alone, so it starts whatever the answer is.
     await Promise.allSettled([notifications.requestPermission()]);
-    onStart(startRun({ sessionId: session.id, blocks, waitsBetweenBlocks }, Date.now()));
+    onStart(
+      startRun(
+        { sessionId: session.id, blocks, waitsBetweenBlocks },
+        Date.now(),
+      ),
+    );
   }
 
   const header = <ScreenHeader isModal title="Run session" />;
@@ -64,7 +81,9 @@ export function RunOverview({ session, onStart }: RunOverviewProps) {
       {header}
       <ScrollContent>
         <Column gap="xs">
-          <Text role="heading" variant="title">{session.title}</Text>
+          <Text role="heading" variant="title">
+            {session.title}
+          </Text>
           <Text color="textSecondary">{formatSessionTotals(resolved)}</Text>
         </Column>
         {isPermissionDenied && (
@@ -88,7 +107,10 @@ export function RunOverview({ session, onStart }: RunOverviewProps) {
           {resolved.entries
             .filter(({ durationMin }) => durationMin > 0)
             .map(resolvedEntry => (
-              <EntryRow key={resolvedEntry.entry.id} resolvedEntry={resolvedEntry} />
+              <EntryRow
+                key={resolvedEntry.entry.id}
+                resolvedEntry={resolvedEntry}
+              />
             ))}
         </Section>
       </ScrollContent>

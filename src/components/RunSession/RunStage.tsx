@@ -21,17 +21,31 @@ export const RunStage = memo(function RunStage({ block, note }: RunStageProps) {
   return (
     <View style={styles.stage}>
       {exercise ? (
-        <LoopingBoard key={block.entryId} board={exercise} style={styles.board} />
+        <LoopingBoard
+          key={block.entryId}
+          board={exercise}
+          style={styles.board}
+        />
       ) : (
         <View style={[styles.board, styles.placeholder]}>
           <Icon icon={Timer} size={48} color="accent" />
-          <Text variant="display" align="center" numberOfLines={2} maxFontSizeMultiplier={1}>
+          <Text
+            variant="display"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
+          >
             {block.title}
           </Text>
         </View>
       )}
       {!!caption && (
-        <Text variant="bodyBold" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="bodyBold"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {caption}
         </Text>
       )}

@@ -4,7 +4,13 @@ import { MS_PER_MINUTE } from '../../domain/calendar/dates';
 import { formatMinutes } from '../../domain/time';
 import { EmptyState, ScreenHeader, ScrollContent } from '../ui';
 
-export function RunSummary({ title, elapsedMs }: { title: string; elapsedMs: number }) {
+export function RunSummary({
+  title,
+  elapsedMs,
+}: {
+  title: string;
+  elapsedMs: number;
+}) {
   const navigation = useNavigation();
   const elapsedMin = Math.max(1, Math.round(elapsedMs / MS_PER_MINUTE));
   return (

@@ -5,7 +5,12 @@ import { MS_PER_MINUTE } from '../../domain/calendar/dates';
 import type { SessionEntry } from '../../domain/documents/types';
 import { getBlock } from '../../domain/run/runPlan';
 import {
-  addMinute, getSessionRemainingMs, jumpToBlock, pauseRun, resumeRun, skipInterval,
+  addMinute,
+  getSessionRemainingMs,
+  jumpToBlock,
+  pauseRun,
+  resumeRun,
+  skipInterval,
   type RunState,
 } from '../../domain/run/runState';
 import { formatMinutes } from '../../domain/time';
@@ -32,18 +37,29 @@ interface RunTimerProps {
 }
 
 /** The board above the timer, or beside it in landscape. While locked, only the unlock button responds. */
-export function RunTimer({ run, now, entries, isLocked, onLockChange, onAction }: RunTimerProps) {
+export function RunTimer({
+  run,
+  now,
+  entries,
+  isLocked,
+  onLockChange,
+  onAction,
+}: RunTimerProps) {
   const insets = useSafeAreaInsets();
   const { isLandscape } = useWindowLayout();
   const { blockIndex } = run.interval;
   const block = getBlock(run.blocks, blockIndex);
-  const remainingMin = Math.ceil(getSessionRemainingMs(run, now) / MS_PER_MINUTE);
+  const remainingMin = Math.ceil(
+    getSessionRemainingMs(run, now) / MS_PER_MINUTE,
+  );
   const lockStyle = isLocked && styles.locked;
   const upNext = (
     <View style={lockStyle}>
       <UpNextRow
         run={run}
-        onJump={index => onAction((current, time) => jumpToBlock(current, index, time))}
+        onJump={index =>
+          onAction((current, time) => jumpToBlock(current, index, time))
+        }
       />
     </View>
   );
@@ -55,7 +71,13 @@ export function RunTimer({ run, now, entries, isLocked, onLockChange, onAction }
           title={block.title}
           actions={
             <>
-              <Text variant="captionBold" color="textSecondary" align="right" maxFontSizeMultiplier={1} style={styles.position}>
+              <Text
+                variant="captionBold"
+                color="textSecondary"
+                align="right"
+                maxFontSizeMultiplier={1}
+                style={styles.position}
+              >
                 {`${blockIndex + 1} of ${run.blocks.length}\n${formatMinutes(remainingMin)} left`}
               </Text>
               <IconButton
@@ -78,7 +100,10 @@ export function RunTimer({ run, now, entries, isLocked, onLockChange, onAction }
       >
         <Column gap="sm" isFlexible>
           <RunProgress run={run} now={now} />
-          <RunStage block={block} note={entries.find(({ id }) => id === block.entryId)?.note} />
+          <RunStage
+            block={block}
+            note={entries.find(({ id }) => id === block.entryId)?.note}
+          />
           {isLandscape && upNext}
         </Column>
         <Column gap="sm" style={isLandscape && styles.timerColumn}>

@@ -2,7 +2,12 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState } from 'react';
 import type { RunState } from '../../domain/run/runState';
 import { formatBlockTiming } from '../../domain/run/runText';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { Icon, MenuSheet, Text, Touchable } from '../ui';
 
 interface UpNextRowProps {
@@ -26,7 +31,12 @@ export function UpNextRow({ run, onJump }: UpNextRowProps) {
         <Text variant="overline" color="accent" maxFontSizeMultiplier={1.3}>
           Up next
         </Text>
-        <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {nextTitle}
         </Text>
         <Icon icon={ListOrdered} />

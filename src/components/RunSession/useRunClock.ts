@@ -1,6 +1,11 @@
 import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
-import { advanceRun, getRemainingMs, isRunning, type RunState } from '../../domain/run/runState';
+import {
+  advanceRun,
+  getRemainingMs,
+  isRunning,
+  type RunState,
+} from '../../domain/run/runState';
 
 const SECOND_MS = 1000;
 

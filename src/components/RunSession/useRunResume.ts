@@ -13,7 +13,11 @@ export function useRunResume(): void {
 
   const openRun = useEffectEvent(() => {
     if (run) {
-      navigation.navigate('RunSession', { sessionId: run.sessionId }, { pop: true });
+      navigation.navigate(
+        'RunSession',
+        { sessionId: run.sessionId },
+        { pop: true },
+      );
     }
   });
   const resumeAtLaunch = useEffectEvent(() => {

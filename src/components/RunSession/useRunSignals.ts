@@ -12,7 +12,10 @@ const PULSE_GAP_MS = 200;
 
 /** Android's pattern alternates gaps and pulses. On iOS it lists the times between pulses of a fixed length. */
 function vibratePulses(pulseCount: number) {
-  const laterPulse = Platform.OS === 'ios' ? [PULSE_MS + PULSE_GAP_MS] : [PULSE_GAP_MS, PULSE_MS];
+  const laterPulse =
+    Platform.OS === 'ios'
+      ? [PULSE_MS + PULSE_GAP_MS]
+      : [PULSE_GAP_MS, PULSE_MS];
   const firstPulse = Platform.OS === 'ios' ? [0] : [0, PULSE_MS];
   const laterPulses = Array.from({ length: pulseCount - 1 }, () => laterPulse);
   Vibration.vibrate([...firstPulse, ...laterPulses.flat()]);

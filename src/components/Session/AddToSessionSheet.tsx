@@ -5,11 +5,18 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TrainingSession } from '../../domain/documents/types';
 import { splitPlansByDate } from '../../domain/planSections';
-import { addExercises, countFreeEntries, SESSION_FULL_MESSAGE } from '../../domain/session/entries';
+import {
+  addExercises,
+  countFreeEntries,
+  SESSION_FULL_MESSAGE,
+} from '../../domain/session/entries';
 import { formatSessionTotals } from '../../domain/session/entryText';
 import { searchSessions } from '../../domain/session/searchSessions';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
-import { useDocumentSummaries, useDocumentSummaryMap } from '../../hooks/useDocumentSummaries';
+import {
+  useDocumentSummaries,
+  useDocumentSummaryMap,
+} from '../../hooks/useDocumentSummaries';
 import { useLocale } from '../../hooks/useLocale';
 import { useSessionResolver } from '../../hooks/useResolvedSession';
 import { useToday } from '../../hooks/useToday';
@@ -47,8 +54,12 @@ function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
     return (
       <ListRow
         title={session.title}
-        subtitle={isFull ? SESSION_FULL_MESSAGE : details.filter(Boolean).join(' · ')}
-        leading={<DateTile date={session.date} isToday={session.date === today} />}
+        subtitle={
+          isFull ? SESSION_FULL_MESSAGE : details.filter(Boolean).join(' · ')
+        }
+        leading={
+          <DateTile date={session.date} isToday={session.date === today} />
+        }
         trailing={<Icon icon={Plus} />}
         disabled={isFull}
         onPress={() => onChoose(session)}
@@ -89,7 +100,11 @@ interface AddToSessionSheetProps {
 }
 
 /** Adds an exercise to the end of a saved session, or starts a new session with it. */
-export function AddToSessionSheet({ isOpen, onClose, exercise }: AddToSessionSheetProps) {
+export function AddToSessionSheet({
+  isOpen,
+  onClose,
+  exercise,
+}: AddToSessionSheetProps) {
   const navigation = useNavigation();
   const { save } = useDocumentActions();
   const [choice, setChoice] = useState<TrainingSession | 'new'>();
@@ -97,11 +112,17 @@ export function AddToSessionSheet({ isOpen, onClose, exercise }: AddToSessionShe
   function addToSession(session: TrainingSession) {
     // An unsaved draft of the session receives the change too, and may be full.
     const isSaved = save(session, current =>
-      countFreeEntries(current) > 0 ? addExercises(current, [exercise.id]) : current,
+      countFreeEntries(current) > 0
+        ? addExercises(current, [exercise.id])
+        : current,
     );
     if (isSaved) {
-      const onPress = () => navigation.navigate('SessionBuilder', { sessionId: session.id });
-      showFlash({ message: `Added to ${session.title}`, action: { label: 'Open', onPress } });
+      const onPress = () =>
+        navigation.navigate('SessionBuilder', { sessionId: session.id });
+      showFlash({
+        message: `Added to ${session.title}`,
+        action: { label: 'Open', onPress },
+      });
     }
   }
 
@@ -121,7 +142,13 @@ export function AddToSessionSheet({ isOpen, onClose, exercise }: AddToSessionShe
       onClose={handleClose}
       title="Add to session"
       isTall
-      footer={<Button label="New session" icon={Plus} onPress={() => setChoice('new')} />}
+      footer={
+        <Button
+          label="New session"
+          icon={Plus}
+          onPress={() => setChoice('new')}
+        />
+      }
     >
       <SessionChoices exerciseId={exercise.id} onChoose={setChoice} />
     </Sheet>

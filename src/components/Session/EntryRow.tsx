@@ -36,7 +36,10 @@ export function EntryRow({
   const content = (
     <>
       <Row gap="md">
-        <EntryPicture resolvedEntry={resolvedEntry} width={isStacked ? 64 : 80} />
+        <EntryPicture
+          resolvedEntry={resolvedEntry}
+          width={isStacked ? 64 : 80}
+        />
         <View style={styles.texts}>
           <Text variant="caption" color="textSecondary">
             {isStacked ? `${startTime} · ${duration}` : startTime}
@@ -50,7 +53,10 @@ export function EntryRow({
             {title}
           </Text>
           {summary !== '' && (
-            <Text variant="caption" color={isRemoved ? 'danger' : 'textSecondary'}>
+            <Text
+              variant="caption"
+              color={isRemoved ? 'danger' : 'textSecondary'}
+            >
               {summary}
             </Text>
           )}

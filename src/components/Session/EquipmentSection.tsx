@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Exercise } from '../../domain/documents/types';
-import { countEquipment, formatEquipment } from '../../domain/session/equipment';
+import {
+  countEquipment,
+  formatEquipment,
+} from '../../domain/session/equipment';
 import type { ResolvedSession } from '../../domain/session/resolveSession';
 import { getSurfaceKind } from '../../domain/surfaces/geometry';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -9,9 +12,16 @@ import { BoardItemIcon } from '../Board/BoardItemIcon';
 import { Row, Section, Text } from '../ui';
 
 /** What to bring, counted from the session's boards. Without equipment it draws nothing. */
-export function EquipmentSection({ resolved }: { resolved: ResolvedSession<Exercise> }) {
+export function EquipmentSection({
+  resolved,
+}: {
+  resolved: ResolvedSession<Exercise>;
+}) {
   const styles = useStyles();
-  const boards = useMemo(() => resolved.entries.flatMap(({ exercise }) => exercise ?? []), [resolved]);
+  const boards = useMemo(
+    () => resolved.entries.flatMap(({ exercise }) => exercise ?? []),
+    [resolved],
+  );
   const counts = useMemo(() => countEquipment(boards), [boards]);
   const [firstBoard] = boards;
   if (!firstBoard || counts.length === 0) {
@@ -47,5 +57,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  icon: { padding: 5, borderRadius: radii.pill, backgroundColor: colors.navyRaised },
+  icon: {
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.navyRaised,
+  },
 }));

@@ -5,12 +5,22 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Exercise, Sport } from '../../domain/documents/types';
 import { KIND_LABELS } from '../../domain/exercise/createExercise';
-import { filterExercises, type ExerciseFilter } from '../../domain/exercise/filterExercises';
+import {
+  filterExercises,
+  type ExerciseFilter,
+} from '../../domain/exercise/filterExercises';
 import { listTags } from '../../domain/exercise/tags';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
-import { compareByRecency } from '../../store/selectors/summaries';
+import { compareByRecency } from '../../';
 import { spacing } from '../../theme';
-import { Chip, ChipRow, Column, EmptyState, SearchField, SportChips } from '../ui';
+import {
+  Chip,
+  ChipRow,
+  Column,
+  EmptyState,
+  SearchField,
+  SportChips,
+} from '../ui';
 import { ExercisePickerRow } from './ExercisePickerRow';
 
 const KINDS: Exercise['kind'][] = ['exercise', 'setPiece'];
@@ -46,9 +56,13 @@ export function ExercisePickerList({
     () => listTags(filterExercises(library, { sport: filter.sport })),
     [library, filter.sport],
   );
-  const exercises = useMemo(() => filterExercises(library, filter), [library, filter]);
+  const exercises = useMemo(
+    () => filterExercises(library, filter),
+    [library, filter],
+  );
   const selectedTags = filter.tags ?? [];
-  const updateFilter = (changes: ExerciseFilter) => setFilter({ ...filter, ...changes });
+  const updateFilter = (changes: ExerciseFilter) =>
+    setFilter({ ...filter, ...changes });
   const noun = KIND_LABELS[kind ?? 'exercise'].toLowerCase();
 
   if (library.length === 0) {
@@ -75,7 +89,11 @@ export function ExercisePickerList({
             role="checkbox"
             label={`${KIND_LABELS[chipKind]}s`}
             isSelected={filter.kind === chipKind}
-            onPress={() => updateFilter({ kind: filter.kind === chipKind ? undefined : chipKind })}
+            onPress={() =>
+              updateFilter({
+                kind: filter.kind === chipKind ? undefined : chipKind,
+              })
+            }
           />
         ))}
         {tags.slice(0, MAX_TAG_CHIP_COUNT).map(tag => (
@@ -121,7 +139,11 @@ export function ExercisePickerList({
             icon={SearchX}
             title={`No ${noun}s found`}
             message="Try other words, or another sport."
-            action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setFilter({}) }}
+            action={{
+              label: 'Clear filters',
+              variant: 'secondary',
+              onPress: () => setFilter({}),
+            }}
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}

@@ -38,7 +38,12 @@ export function ExercisePickerRow({
       onPress={onPress}
       style={[styles.row, pickNumber > 0 && styles.pickedRow]}
     >
-      <ExerciseThumbnail exerciseId={id} width={80} height={60} style={styles.thumbnail} />
+      <ExerciseThumbnail
+        exerciseId={id}
+        width={80}
+        height={60}
+        style={styles.thumbnail}
+      />
       <View style={styles.texts}>
         <Text variant="subheading" numberOfLines={2}>
           {title}

@@ -5,10 +5,15 @@ import { formatCount } from '../../domain/text';
 import { formatMinutes } from '../../domain/time';
 import { useDocuments } from '../../hooks/useDocument';
 import { Banner, Button, Sheet } from '../ui';
-import { ExercisePickerList, type ExercisePickerListProps } from './ExercisePickerList';
+import {
+  ExercisePickerList,
+  type ExercisePickerListProps,
+} from './ExercisePickerList';
 
-interface ExercisePickerSheetProps
-  extends Pick<ExercisePickerListProps, 'sport' | 'kind' | 'addedIds'> {
+interface ExercisePickerSheetProps extends Pick<
+  ExercisePickerListProps,
+  'sport' | 'kind' | 'addedIds'
+> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
@@ -31,7 +36,10 @@ export function ExercisePickerSheet({
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const [outcome, setOutcome] = useState<'pick' | 'create'>();
   const pickedExercises = [...useDocuments('exercise', pickedIds).values()];
-  const totalMin = pickedExercises.reduce((sum, { durationMin }) => sum + durationMin, 0);
+  const totalMin = pickedExercises.reduce(
+    (sum, { durationMin }) => sum + durationMin,
+    0,
+  );
   const { kind, sport } = listProps;
   const noun = KIND_LABELS[kind ?? 'exercise'].toLowerCase();
   const addLabel = `Add ${formatCount(pickedIds.length, noun)}`;
@@ -61,13 +69,23 @@ export function ExercisePickerSheet({
         <Banner tone="yellow" message="That’s as many as there is room for." />
       )}
       <Button
-        label={kind === 'setPiece' ? addLabel : `${addLabel} · ${formatMinutes(totalMin)}`}
+        label={
+          kind === 'setPiece'
+            ? addLabel
+            : `${addLabel} · ${formatMinutes(totalMin)}`
+        }
         onPress={() => setOutcome('pick')}
       />
     </>
   );
   return (
-    <Sheet isOpen={isOpen && !outcome} onClose={handleClose} title={title} footer={footer} isTall>
+    <Sheet
+      isOpen={isOpen && !outcome}
+      onClose={handleClose}
+      title={title}
+      footer={footer}
+      isTall
+    >
       <ExercisePickerList
         {...listProps}
         pickedIds={pickedIds}

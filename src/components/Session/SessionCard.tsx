@@ -5,10 +5,16 @@ import type { TrainingSession } from '../../domain/documents/types';
 import { formatSessionTotals } from '../../domain/session/entryText';
 import type { ResolvedSession } from '../../domain/session/resolveSession';
 import { useLocale } from '../../hooks/useLocale';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { ExerciseThumbnail } from '../Board/ExerciseThumbnail';
 import { DateTile } from '../Plans/DateTile';
-import { Badge, Card, IconButton, Row, Text, Touchable } from '../ui';
+import { ConflictBadge } from '../Sync/ConflictBadge';
+import { Card, IconButton, Row, Text, Touchable } from '../ui';
 import { LoadChart } from './LoadChart';
 
 const THUMBNAIL_COUNT = 4;
@@ -23,12 +29,19 @@ function ThumbnailStrip({ exerciseIds }: { exerciseIds: string[] }) {
     if (index === THUMBNAIL_COUNT - 1 && hiddenCount > 1) {
       return (
         <View key={index} style={[styles.thumbnail, styles.hiddenCount]}>
-          <Text variant="subheading" color="textSecondary">{`+${hiddenCount}`}</Text>
+          <Text
+            variant="subheading"
+            color="textSecondary"
+          >{`+${hiddenCount}`}</Text>
         </View>
       );
     }
     return exerciseId ? (
-      <ExerciseThumbnail key={index} exerciseId={exerciseId} style={styles.thumbnail} />
+      <ExerciseThumbnail
+        key={index}
+        exerciseId={exerciseId}
+        style={styles.thumbnail}
+      />
     ) : (
       <View key={index} style={styles.thumbnail} />
     );
@@ -39,16 +52,26 @@ function ThumbnailStrip({ exerciseIds }: { exerciseIds: string[] }) {
 interface SessionCardProps {
   session: TrainingSession;
   resolved: ResolvedSession;
+  teamName: string;
   isToday: boolean;
 }
 
-export function SessionCard({ session, resolved, isToday }: SessionCardProps) {
+export function SessionCard({
+  session,
+  resolved,
+  teamName,
+  isToday,
+}: SessionCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate } = useLocale();
-  const { id: sessionId, title, date, team } = session;
-  const exerciseIds = resolved.entries.flatMap(({ exercise }) => exercise?.id ?? []);
-  const details = [team, formatSessionTotals(resolved)].filter(Boolean).join(' · ');
+  const { id: sessionId, title, date } = session;
+  const exerciseIds = resolved.entries.flatMap(
+    ({ exercise }) => exercise?.id ?? [],
+  );
+  const details = [teamName, formatSessionTotals(resolved)]
+    .filter(Boolean)
+    .join(' · ');
   const isRunnable = isToday && exerciseIds.length > 0;
   return (
     <Card isFlush style={styles.card}>
@@ -66,7 +89,7 @@ export function SessionCard({ session, resolved, isToday }: SessionCardProps) {
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {details}
             </Text>
-            {session.conflictSourceId && <Badge label="Conflict copy" tone="yellow" />}
+            <ConflictBadge document={session} />
           </View>
         </Row>
         {exerciseIds.length > 0 && <ThumbnailStrip exerciseIds={exerciseIds} />}
@@ -75,7 +98,11 @@ export function SessionCard({ session, resolved, isToday }: SessionCardProps) {
             <View style={styles.chart}>
               <LoadChart entries={resolved.entries} height={18} />
             </View>
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >
               {`Planned load ${resolved.plannedLoad}`}
             </Text>
           </Row>
@@ -100,7 +127,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   runnableHeading: { paddingRight: MIN_TOUCH_SIZE + spacing.sm },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
   thumbnail: { flex: 1, height: THUMBNAIL_HEIGHT, borderRadius: radii.input },
-  hiddenCount: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
+  hiddenCount: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
   load: { alignItems: 'flex-end' },
   chart: { flex: 1 },
   runButton: {

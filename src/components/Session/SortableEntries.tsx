@@ -1,11 +1,9 @@
 import { AccessibilityInfo } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { ResolvedEntry } from '../../domain/session/resolveSession';
 import { spacing } from '../../theme';
 import { EntryRow } from './EntryRow';
-
+import type { SessionScrollRef } from './SessionLayout';
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up', offset: -1 },
   { name: 'moveDown', label: 'Move down', offset: 1 },
@@ -14,7 +12,7 @@ const MOVE_ACTIONS = [
 interface SortableEntriesProps {
   entries: ResolvedEntry[];
   /** The scroll view that follows a row dragged to its edge. */
-  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollRef: SessionScrollRef;
   onOpen: (entryId: string) => void;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
@@ -27,7 +25,9 @@ export function SortableEntries({
   onMove,
 }: SortableEntriesProps) {
   function renderRow(resolvedEntry: ResolvedEntry, index: number) {
-    const actions = MOVE_ACTIONS.filter(({ offset }) => entries[index + offset]);
+    const actions = MOVE_ACTIONS.filter(
+      ({ offset }) => entries[index + offset],
+    );
 
     function runAction(actionName: string) {
       const action = actions.find(({ name }) => name === actionName);
@@ -45,7 +45,10 @@ export function SortableEntries({
         isMovable
         resolvedEntry={resolvedEntry}
         onPress={() => onOpen(resolvedEntry.entry.id)}
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        accessibilityActions={actions.map(({ name, label }) => ({
+          name,
+          label,
+        }))}
         onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
       />
     );

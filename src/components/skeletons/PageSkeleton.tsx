@@ -7,7 +7,12 @@ const BLOCK_COUNT = 4;
 /** The outline of a printed page. */
 export function PageSkeleton() {
   return (
-    <View role="progressbar" aria-label="Making the PDF" accessible style={styles.area}>
+    <View
+      role="progressbar"
+      aria-label="Making the PDF"
+      accessible
+      style={styles.area}
+    >
       <Card style={styles.page}>
         <Skeleton width="30%" height={10} />
         <Skeleton width="60%" height={20} />

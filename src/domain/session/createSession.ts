@@ -1,6 +1,8 @@
 import type { DocumentContent } from '../documents/types';
 import type { DateKey } from '../time';
 
+export const MAX_SESSION_NOTES_LENGTH = 5000;
+
 export type SessionContent = DocumentContent<'session'>;
 
 /** Returns the content of a new, empty session. */

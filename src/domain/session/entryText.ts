@@ -2,7 +2,11 @@ import { getIntensityLabel } from '../exercise/intensity';
 import type { ExerciseTiming } from '../exercise/timing';
 import { formatCount } from '../text';
 import { formatClock, formatMinutes } from '../time';
-import { getIntervalTiming, type ResolvedEntry, type ResolvedSession } from './resolveSession';
+import {
+  getIntervalTiming,
+  type ResolvedEntry,
+  type ResolvedSession,
+} from './resolveSession';
 
 const CONTINUOUS_LABEL = 'Continuous';
 

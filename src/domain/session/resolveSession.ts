@@ -39,10 +39,19 @@ function resolveEntry<Planned extends PlannedExercise>(
   const base = { entry, startMin, durationMin: 0, plannedLoad: 0 };
   if (entry.exerciseId === undefined) {
     const { title, durationMin = 0 } = entry;
-    return { ...base, kind: 'text', title: title?.trim() || DEFAULT_TEXT_ENTRY_TITLE, durationMin };
+    return {
+      ...base,
+      kind: 'text',
+      title: title?.trim() || DEFAULT_TEXT_ENTRY_TITLE,
+      durationMin,
+    };
   }
   if (!exercise || exercise.deleted) {
-    return { ...base, kind: 'removed', title: exercise?.title ?? 'Unknown exercise' };
+    return {
+      ...base,
+      kind: 'removed',
+      title: exercise?.title ?? 'Unknown exercise',
+    };
   }
   const durationMin = entry.durationMin ?? exercise.durationMin;
   return {

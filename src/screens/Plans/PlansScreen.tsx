@@ -1,7 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { SessionList } from '../../components/Session/SessionList';
-import { Screen, SearchField, SegmentedControl, TabHeader } from '../../components/ui';
+import {
+  Screen,
+  SearchField,
+  SegmentedControl,
+  TabHeader,
+} from '../../components/ui';
 import type { TabParameters } from '../../navigators/routeParameters';
 
 const SECTIONS = [
@@ -16,7 +21,10 @@ const SEARCH_PLACEHOLDERS = {
   notes: 'Search notes',
 };
 
-export function PlansScreen({ navigation, route }: BottomTabScreenProps<TabParameters, 'Plans'>) {
+export function PlansScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParameters, 'Plans'>) {
   const section = route.params?.section ?? 'sessions';
   const [query, setQuery] = useState('');
   return (

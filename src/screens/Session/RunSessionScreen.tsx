@@ -33,7 +33,9 @@ export function RunSessionScreen({ route }: ScreenProps<'RunSession'>) {
 
   // A delete on another device does not stop a run in progress.
   if (!session || (status === 'deleted' && !run)) {
-    return <UnavailableDocument title="Session" status={status} document={session} />;
+    return (
+      <UnavailableDocument title="Session" status={status} document={session} />
+    );
   }
   return (
     <ThemeProvider name="navy">
