@@ -1,5 +1,4 @@
-import { BoardSkeleton } from '../../components/BoardPlayer/BoardSkeleton';
-import { MissingDocument } from '../../components/ui';
+import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import { useOpenedDocument } from '../../hooks/useOpenedDocument';
 import type { ScreenProps } from '../../navigators/routeParameters';
 import { ThemeProvider } from '../../theme';
@@ -10,12 +9,13 @@ export function PresentationScreen({ route }: ScreenProps<'Presentation'>) {
     'exercise',
     route.params.exerciseId,
   );
-  if (status === 'loading') {
-    return <BoardSkeleton />;
-  }
-  if (!exercise || status === 'deleted') {
+  if (!exercise || status !== 'ready') {
     return (
-      <MissingDocument title="Exercise" isDeleted={status === 'deleted'} />
+      <UnavailableDocument
+        title="Exercise"
+        status={status}
+        document={exercise}
+      />
     );
   }
   return (
