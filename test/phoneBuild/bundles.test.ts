@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { ADMIN_LOGIN } from '../../dev/demo/testLogins';
 import {
   CACHE_DIRECTORY,
   createPackageCommand,
@@ -73,6 +74,12 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     },
     BUILD_TIMEOUT_MS,
   );
+
+  test('holds no test login', () => {
+    const source = readFileSync(bundle.bundlePath, 'utf8');
+
+    expect(source.includes(ADMIN_LOGIN.password)).toBe(false);
+  });
 
   test('holds the app, and no development, test or browser module', () => {
     const toolingPattern =
