@@ -10,8 +10,8 @@ import {
   type ExerciseFilter,
 } from '../../domain/exercise/filterExercises';
 import { listTags } from '../../domain/exercise/tags';
+import { sortByKey } from '../../domain/sorting';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
-import { compareByRecency } from '../../';
 import { spacing } from '../../theme';
 import {
   Chip,
@@ -49,7 +49,11 @@ export function ExercisePickerList({
   const summaries = useDocumentSummaries('exercise');
   const [filter, setFilter] = useState<ExerciseFilter>({ sport });
   const library = useMemo(
-    () => filterExercises(summaries, { kind }).sort(compareByRecency),
+    () =>
+      sortByKey(
+        filterExercises(summaries, { kind }),
+        ({ updatedAt }) => -Date.parse(updatedAt),
+      ),
     [summaries, kind],
   );
   const tags = useMemo(

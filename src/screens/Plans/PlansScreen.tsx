@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
+import { NoteList } from '../../components/Notes/NoteList';
 import { SessionList } from '../../components/Session/SessionList';
 import {
   Screen,
@@ -45,6 +46,7 @@ export function PlansScreen({
         />
       </TabHeader>
       {section === 'sessions' && <SessionList query={query} />}
+      {section === 'notes' && <NoteList query={query} />}
     </Screen>
   );
 }
