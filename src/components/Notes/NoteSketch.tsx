@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import PenTool from 'lucide-react-native/icons/pen-tool';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { createEmptyBoard } from '../../domain/board/frameEdits';
-import type { Note, Sport } from '../../domain/documents/types';
-import { getSketchBoard, toSketch } from '../../domain/notes/sketch';
-import { SPORT_LABELS, SPORTS } from '../../domain/sports';
-import { usePreference } from '../../hooks/usePreference';
+import type { Note } from '../../domain/documents/types';
+import { getSketchBoard } from '../../domain/notes/sketch';
 import { showFlash } from '../../services/flashMessage';
 import { BoardThumbnail } from '../Board/BoardThumbnail';
-import { Button, Card, MenuSheet, Section, TouchableCard } from '../ui';
+import { Button, Card, Section, TouchableCard } from '../ui';
 
 interface NoteSketchProps {
   note: Note;
@@ -19,17 +15,9 @@ interface NoteSketchProps {
 
 export function NoteSketch({ note, isReadOnly, onChange }: NoteSketchProps) {
   const navigation = useNavigation();
-  const [hockeyVariant] = usePreference('hockeyVariant');
-  const [isSportSheetOpen, setIsSportSheetOpen] = useState(false);
   const board = getSketchBoard(note);
   const openEditor = () =>
     navigation.navigate('NoteSketch', { noteId: note.id });
-
-  function startSketch(sport: Sport) {
-    const surface = sport === 'hockey' ? { variant: hockeyVariant } : undefined;
-    onChange(toSketch(createEmptyBoard(sport, surface)));
-    openEditor();
-  }
 
   function removeSketch() {
     const { sketchFrame } = note;
@@ -44,23 +32,12 @@ export function NoteSketch({ note, isReadOnly, onChange }: NoteSketchProps) {
   if (!board) {
     return (
       !isReadOnly && (
-        <>
-          <Button
-            label="Add a sketch"
-            variant="dashed"
-            icon={PenTool}
-            onPress={() => setIsSportSheetOpen(true)}
-          />
-          <MenuSheet
-            title="Sketch for which sport?"
-            isOpen={isSportSheetOpen}
-            onClose={() => setIsSportSheetOpen(false)}
-            items={SPORTS.map(sport => ({
-              label: SPORT_LABELS[sport],
-              onPress: () => startSketch(sport),
-            }))}
-          />
-        </>
+        <Button
+          label="Add a sketch"
+          variant="dashed"
+          icon={PenTool}
+          onPress={openEditor}
+        />
       )
     );
   }

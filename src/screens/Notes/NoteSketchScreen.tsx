@@ -1,9 +1,41 @@
-import { Screen, ScreenHeader } from '../../components/ui';
+import { useState } from 'react';
+import { SingleFrameEditor } from '../../components/BoardEditor/SingleFrameEditor';
+import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
+import { createDefaultSurface } from '../../domain/board/convertBoard';
+import { useActiveSport } from '../../hooks/useActiveSport';
+import { useDraft } from '../../hooks/useDraft';
+import { usePreference } from '../../hooks/usePreference';
+import type { ScreenProps } from '../../navigators/routeParameters';
 
-export function NoteSketchScreen() {
+/** Edits the draft of the note editor under it, which saves it. */
+export function NoteSketchScreen({
+  navigation,
+  route,
+}: ScreenProps<'NoteSketch'>) {
+  const {
+    document: note,
+    status,
+    update,
+  } = useDraft('note', route.params.noteId);
+  const [activeSport] = useActiveSport();
+  const [hockeyVariant] = usePreference('hockeyVariant');
+  const [defaultSurface] = useState(() =>
+    createDefaultSurface(activeSport, hockeyVariant),
+  );
+  if (!note) {
+    return <UnavailableDocument title="Note" status={status} document={note} />;
+  }
   return (
-    <Screen>
-      <ScreenHeader title="NoteSketch" />
-    </Screen>
+    <SingleFrameEditor
+      title="Sketch"
+      sport={note.sport ?? activeSport}
+      surface={note.sport ? note.surface : defaultSurface}
+      frame={note.sketchFrame}
+      canChangeSport
+      onChange={({ sport, surface, frame }) =>
+        update({ sport, surface, sketchFrame: frame })
+      }
+      onDone={navigation.goBack}
+    />
   );
 }
