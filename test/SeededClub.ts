@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 import type { InMemoryServer } from '../dev/inMemoryServer/InMemoryServer';
 import { addInvite } from '../dev/inMemoryServer/staffRoutes';
 import { writeDocument } from '../dev/inMemoryServer/writeDocument';
-import { getDefaultContent } from '../e2e/support/defaultContent';
 import type {
   Club,
   ClubDocument,
@@ -13,6 +12,7 @@ import type {
   Role,
   User,
 } from '../src/domain/documents/types';
+import { buildTestDocument } from './documents';
 
 export const PASSWORD = 'correct-horse-battery';
 
@@ -47,15 +47,8 @@ export class SeededClub {
     documentType: Type,
     content: Partial<DocumentContent<Type>> & { id?: string } = {},
   ): DocumentOfType<Type> {
-    return this.saveDocument({
-      id: createUuid(),
-      documentType,
-      clubId: this.id,
-      version: 0,
-      deleted: false,
-      ...getDefaultContent()[documentType],
-      ...content,
-    } as unknown as DocumentOfType<Type>);
+    const fields = content as Partial<DocumentOfType<Type>>;
+    return this.saveDocument(buildTestDocument(documentType, this.id, fields));
   }
 
   /** Writes a whole document, as an edit on another device would. */

@@ -103,6 +103,7 @@ export function createDocumentRoutes(database: Database): Routes {
       const page: SyncPage = {
         cursor: JSON.stringify(Object.fromEntries(versions)),
         hasMore: changes.length > documents.length,
+        remainingCount: changes.length - documents.length || undefined,
         serverTime: database.getTimestamp(),
         user,
         clubs: clubs.map(club => database.presentClub(club)),

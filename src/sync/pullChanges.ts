@@ -67,7 +67,7 @@ export async function pullChanges(run: SyncRun): Promise<void> {
     dispatch(
       pageDownloaded({
         downloadedCount: page.documents.length,
-        remainingCount: undefined,
+        remainingCount: page.remainingCount,
       }),
     );
   }
