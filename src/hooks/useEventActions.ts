@@ -6,8 +6,10 @@ import {
 } from '../domain/calendar/eventForm';
 import {
   attachPlan,
+  getLinkedPlan,
   listPlanDateChanges,
   PLAN_TYPES,
+  type PlanType,
 } from '../domain/calendar/planLinks';
 import {
   applySeriesEdit,
@@ -23,6 +25,14 @@ import { toDateKey } from '../domain/time';
 import { useDocumentActions } from './useDocumentActions';
 import { useDocumentSummaries } from './useDocumentSummaries';
 import type { DraftActions } from './useDraft';
+
+export interface SavedEventForm {
+  event: CalendarEvent;
+  /** The number of events written, repeats and later events included. */
+  eventCount: number;
+  /** Set when the coach asked for a new plan, which its own screen creates. */
+  newPlanType?: PlanType;
+}
 
 /** Writes to events that also reach their series and their plans. */
 export function useEventActions() {
@@ -73,22 +83,22 @@ export function useEventActions() {
     return plan;
   }
 
-  /**
-   * Saves the form over `original`, the event as the editor opened it. Returns the saved
-   * event and the number of events written, or undefined when storage failed.
-   */
+  /** `original` is the event as the editor opened it. Returns undefined when storage fails. */
   function saveForm(
     draft: Pick<DraftActions<'event'>, 'save'>,
     original: CalendarEvent,
     values: EventFormValues,
     scope: RecurrenceScope,
-  ) {
+  ): SavedEventForm | undefined {
     const edited = applyEventFormValues(original, values);
-    const [first, ...repeats] = values.isRepeating
-      ? expandRecurrence(getContent(edited), values, createUuid())
-      : [getContent(edited)];
-    const event = draft.save(first);
-    if (!event) {
+    const content = getContent(edited);
+    const [first = content, ...repeats] = values.isRepeating
+      ? expandRecurrence(content, values, createUuid())
+      : [content];
+    const link = getLinkedPlan(first);
+    const plan = link && actions.getDocument(link.documentType, link.id);
+    const event = draft.save(plan ? attachPlan(first, plan) : first);
+    if (!event || (event.deleted && !actions.restore(event))) {
       return undefined;
     }
 
@@ -105,7 +115,12 @@ export function useEventActions() {
     if (values.plan.kind === 'copy') {
       choosePlan(event, values.plan);
     }
-    return { event, eventCount: 1 + repeats.length + laterEvents.length };
+    return {
+      event,
+      eventCount: 1 + repeats.length + laterEvents.length,
+      newPlanType:
+        values.plan.kind === 'new' ? PLAN_TYPES[event.type] : undefined,
+    };
   }
 
   /** Deletes with one Undo. Linked plans stay. */

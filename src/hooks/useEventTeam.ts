@@ -2,12 +2,15 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import { getLinkedPlan, type Plan } from '../domain/calendar/planLinks';
 import {
-  resolveTeamName,
+  getEventTeamName,
   toEventTeam,
   type EventTeam,
 } from '../domain/calendar/teams';
 import type { CalendarEvent } from '../domain/documents/types';
-import { useDocumentSummaryMap } from './useDocumentSummaries';
+import {
+  useDocumentSummaries,
+  useDocumentSummaryMap,
+} from './useDocumentSummaries';
 
 const toCachedEventTeam = weakMapMemoize(toEventTeam);
 
@@ -16,22 +19,20 @@ export function useEventTeamName(
   event: CalendarEvent,
   plan: Plan | undefined,
 ): string {
-  const teams = useDocumentSummaryMap('team');
-  return resolveTeamName([event, plan], id => teams.get(id)?.name);
+  const teams = useDocumentSummaries('team');
+  return getEventTeamName(teams, event, plan);
 }
 
 /** `useEventTeamName` for many events. It reads the summaries of all plans. */
 export function useEventTeamResolver(): (event: CalendarEvent) => EventTeam {
-  const teams = useDocumentSummaryMap('team');
+  const teams = useDocumentSummaries('team');
   const sessions = useDocumentSummaryMap('session');
   const matchSetups = useDocumentSummaryMap('matchSetup');
   return useCallback(
     event => {
       const planId = getLinkedPlan(event)?.id ?? '';
       const plan = sessions.get(planId) ?? matchSetups.get(planId);
-      return toCachedEventTeam(
-        resolveTeamName([event, plan], id => teams.get(id)?.name),
-      );
+      return toCachedEventTeam(getEventTeamName(teams, event, plan));
     },
     [teams, sessions, matchSetups],
   );

@@ -33,6 +33,8 @@ export type PlanChoice =
   | { kind: 'new' }
   | { kind: 'existing' | 'copy'; planId: string };
 
+export const NO_PLAN: PlanChoice = { kind: 'none' };
+
 export interface EventFormValues extends TimeRange, WeeklyRule {
   type: EventType;
   /** Blank stands for the type's name. */
@@ -152,7 +154,7 @@ export function toEventFormValues(
     notes: event.notes ?? '',
     team: event.team ?? '',
     teamId: event.teamId,
-    plan: planId ? { kind: 'existing', planId } : { kind: 'none' },
+    plan: planId ? { kind: 'existing', planId } : NO_PLAN,
     isRepeating: false,
   };
 }

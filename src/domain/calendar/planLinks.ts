@@ -25,6 +25,11 @@ export const PLAN_TYPES: Record<EventType, PlanType | undefined> = {
   meeting: undefined,
 };
 
+export const PLAN_LABELS: Record<PlanType, string> = {
+  session: 'Session',
+  matchSetup: 'Match day',
+};
+
 export const PLAN_NOUNS: Record<PlanType, string> = {
   session: 'session',
   matchSetup: 'match day',

@@ -99,6 +99,13 @@ describe('a series edit', () => {
     });
   });
 
+  test('that clears the title keeps the own title of a later event', () => {
+    const titled = { ...later, title: 'Pressing' };
+    const opened = { ...original, title: 'Finishing' };
+
+    expect(applySeriesEdit(titled, opened, original).title).toBe('Pressing');
+  });
+
   test('moves later events by the same number of days', () => {
     const edited = buildEvent('2027-01-13T17:00', '2027-01-13T18:00');
 

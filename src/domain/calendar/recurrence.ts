@@ -9,6 +9,7 @@ import {
   parseRange,
   serializeRange,
 } from './dates';
+import { EVENT_TYPE_LABELS } from './eventTypes';
 import { getLinkedPlan, setLinkedPlan } from './planLinks';
 
 /** The most days between the first date of a series and its `untilDate`. */
@@ -89,6 +90,10 @@ export function applySeriesEdit(
     return isEdited ? edited[key] : occurrence[key];
   }
   const type = pickValue('type');
+  // A cleared title must not erase the titles that later events took from their plans.
+  const isTitleShared =
+    edited.title !== EVENT_TYPE_LABELS[edited.type] ||
+    occurrence.title === original.title;
   const isTeamEdited =
     edited.teamId !== original.teamId ||
     (!edited.teamId && (edited.team ?? '') !== (original.team ?? ''));
@@ -100,7 +105,7 @@ export function applySeriesEdit(
       type,
       team,
       teamId,
-      title: pickValue('title'),
+      title: isTitleShared ? pickValue('title') : occurrence.title,
       location: pickValue('location'),
       notes: pickValue('notes'),
     },

@@ -1,16 +1,16 @@
 import type { CalendarEvent, TrainingSession } from '../documents/types';
-import { foldText } from '../text';
+import { isSameName } from '../team/roster';
+import type { TeamReference } from '../team/teamFilter';
 import type { DateKey } from '../time';
 import { countDaysBetween } from './dates';
 import type { Plan } from './planLinks';
-import type { TeamAssignment } from './teams';
 
 const MAX_LOCATION_COUNT = 6;
 
-function isSameTeam(first: TeamAssignment, second: TeamAssignment): boolean {
+function isSameTeam(first: TeamReference, second: TeamReference): boolean {
   return first.teamId && second.teamId
     ? first.teamId === second.teamId
-    : foldText(first.team ?? '') === foldText(second.team ?? '');
+    : isSameName(first.team ?? '', second.team ?? '');
 }
 
 /**
@@ -20,7 +20,7 @@ function isSameTeam(first: TeamAssignment, second: TeamAssignment): boolean {
 export function findLastSession(
   sessions: readonly TrainingSession[],
   date: DateKey,
-  assignment: TeamAssignment,
+  team: TeamReference,
 ): TrainingSession | undefined {
   const latestFirst = sessions
     .filter(
@@ -33,8 +33,7 @@ export function findLastSession(
     .sort((first, second) => (first.key < second.key ? 1 : -1))
     .map(({ session }) => session);
   return (
-    latestFirst.find(session => isSameTeam(session, assignment)) ??
-    latestFirst[0]
+    latestFirst.find(session => isSameTeam(session, team)) ?? latestFirst[0]
   );
 }
 

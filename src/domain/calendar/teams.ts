@@ -1,10 +1,6 @@
+import type { Team } from '../documents/types';
+import { getTeamName, type TeamReference } from '../team/teamFilter';
 import { foldText } from '../text';
-
-/** The team of an event or a plan: a club team, a typed name, or neither. */
-export interface TeamAssignment {
-  team?: string;
-  teamId?: string;
-}
 
 export interface EventTeam {
   /** The folded name, so that a typed name matches the club team. It is empty for no team. */
@@ -12,20 +8,13 @@ export interface EventTeam {
   name: string;
 }
 
-/** Returns the first of `assignments` that names a team, under that team's current name. */
-export function resolveTeamName(
-  assignments: (TeamAssignment | undefined)[],
-  findTeamName: (teamId: string) => string | undefined,
+/** Returns the name of the event's team, or else of its plan's. It is empty for no team. */
+export function getEventTeamName(
+  teams: readonly Team[],
+  event: TeamReference,
+  plan: TeamReference = {},
 ): string {
-  for (const assignment of assignments) {
-    const name =
-      (assignment?.teamId && findTeamName(assignment.teamId)) ||
-      assignment?.team;
-    if (name) {
-      return name;
-    }
-  }
-  return '';
+  return getTeamName(teams, event) || getTeamName(teams, plan);
 }
 
 export function toEventTeam(name: string): EventTeam {

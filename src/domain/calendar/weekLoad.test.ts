@@ -1,7 +1,7 @@
 import { buildEvent } from '../../../test/calendarFixtures';
 import { listDates } from './dates';
 import { createSchedule, groupEventsByDay } from './schedule';
-import { resolveTeamName, toEventTeam } from './teams';
+import { getEventTeamName, toEventTeam } from './teams';
 import { calculateTeamLoads } from './weekLoad';
 
 function calculateLoads(events) {
@@ -10,7 +10,8 @@ function calculateLoads(events) {
     listDates('2027-01-11', 7),
   );
   return calculateTeamLoads(days, {
-    getTeam: event => toEventTeam(resolveTeamName([event], () => 'U15')),
+    getTeam: event =>
+      toEventTeam(getEventTeamName([{ id: 'u15', name: 'U15' }], event)),
     getPlannedLoad: event => (event.type === 'training' ? 100 : 0),
   });
 }

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import { findLastSession } from '../domain/calendar/suggestions';
+import type { TrainingSession } from '../domain/documents/types';
+import type { TeamReference } from '../domain/team/teamFilter';
+import type { DateKey } from '../domain/time';
+import { useDocumentSummaries } from './useDocumentSummaries';
+
+/** The session that "Copy last session" copies for a training on `date`. */
+export function useLastSession(
+  date: DateKey,
+  { team, teamId }: TeamReference,
+): TrainingSession | undefined {
+  const sessions = useDocumentSummaries('session');
+  return useMemo(
+    () => findLastSession(sessions, date, { team, teamId }),
+    [sessions, date, team, teamId],
+  );
+}
