@@ -44,9 +44,7 @@ export function EventEditor({
   const [defaultValues] = useState(() => toEventFormValues(event));
   const form = useForm<EventFormValues>({
     defaultValues,
-    resolver: yupResolver<EventFormValues, unknown, EventFormValues>(
-      eventFormSchema,
-    ),
+    resolver: yupResolver(eventFormSchema),
   });
   const { isDirty, dirtyFields } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);

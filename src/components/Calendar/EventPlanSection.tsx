@@ -8,10 +8,10 @@ import { StyleSheet } from 'react-native';
 import { NO_PLAN, type PlanChoice } from '../../domain/calendar/eventForm';
 import {
   getPlanTitle,
-  PLAN_LABELS,
   PLAN_NOUNS,
   type PlanType,
 } from '../../domain/calendar/planLinks';
+import { DOCUMENT_TYPE_LABELS } from '../../domain/documents/labels';
 import type {
   CalendarEvent,
   MatchSetup,
@@ -40,7 +40,7 @@ export function EventPlanSection({ event, planType }: EventPlanSectionProps) {
   const { isViewer } = useClubAccess();
   const noun = PLAN_NOUNS[planType];
   return (
-    <Section title={PLAN_LABELS[planType]}>
+    <Section title={DOCUMENT_TYPE_LABELS[planType]}>
       {plan && <LinkedPlan event={event} plan={plan} />}
       {isDeleted && (
         <Banner
@@ -65,7 +65,7 @@ function LinkedPlan({
   plan: TrainingSession | MatchSetup;
 }) {
   const navigation = useNavigation();
-  const { facts, board, isRunnable } = usePlanSummary(plan);
+  const { description, board, isRunnable } = usePlanSummary(plan);
   // `pop` returns to the plan's screen when this one was opened from it.
   const openPlan = () =>
     navigation.navigate({
@@ -78,7 +78,7 @@ function LinkedPlan({
         {board && <BoardThumbnail board={board} style={styles.drawing} />}
         <ListRow
           title={getPlanTitle(plan)}
-          subtitle={facts.join(' · ')}
+          subtitle={description}
           onPress={openPlan}
         />
       </Card>

@@ -6,11 +6,11 @@ import type {
 } from '../../domain/calendar/eventForm';
 import {
   getPlanTitle,
-  PLAN_LABELS,
   PLAN_NOUNS,
   type Plan,
   type PlanType,
 } from '../../domain/calendar/planLinks';
+import { DOCUMENT_TYPE_LABELS } from '../../domain/documents/labels';
 import { toDateKey } from '../../domain/time';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { SelectField } from '../ui';
@@ -74,7 +74,7 @@ export function PlanField({
   return (
     <>
       <SelectField
-        label={PLAN_LABELS[planType]}
+        label={DOCUMENT_TYPE_LABELS[planType]}
         placeholder="Choose or create"
         {...describeChoice(choice, plan, noun)}
         onPress={() => setIsOpen(true)}

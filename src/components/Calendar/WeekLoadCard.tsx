@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { formatDateRange } from '../../domain/calendar/eventText';
 import type { CalendarDay } from '../../domain/calendar/schedule';
 import { calculateTeamLoads } from '../../domain/calendar/weekLoad';
-import { resolveSession } from '../../domain/session/resolveSession';
 import type { DateKey } from '../../domain/time';
 import { useDocumentSummaryMap } from '../../hooks/useDocumentSummaries';
 import { useEventTeamResolver } from '../../hooks/useEventTeam';
 import { useLocale } from '../../hooks/useLocale';
+import { useSessionResolver } from '../../hooks/useResolvedSession';
 import { Card, Chip, Row, Text } from '../ui';
 import { LoadChart } from './LoadChart';
 
@@ -23,7 +23,7 @@ export const WeekLoadCard = memo(function WeekLoadCard({
 }: WeekLoadCardProps) {
   const locale = useLocale();
   const sessions = useDocumentSummaryMap('session');
-  const exercises = useDocumentSummaryMap('exercise');
+  const resolveSession = useSessionResolver();
   const getTeam = useEventTeamResolver();
   const [selectedKey, setSelectedKey] = useState<string>();
 
@@ -31,9 +31,7 @@ export const WeekLoadCard = memo(function WeekLoadCard({
     getTeam,
     getPlannedLoad({ type, sessionId = '' }) {
       const session = type === 'training' && sessions.get(sessionId);
-      return session
-        ? resolveSession(session, id => exercises.get(id)).plannedLoad
-        : 0;
+      return session ? resolveSession(session).plannedLoad : 0;
     },
   });
   const selected =

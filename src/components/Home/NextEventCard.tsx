@@ -30,7 +30,7 @@ export function NextEventCard({ event, nowMs }: NextEventCardProps) {
   const { isViewer } = useClubAccess();
   const openEvent = useOpenEvent();
   const { plan, isDeleted } = useEventPlan(event);
-  const { facts, board, isRunnable } = usePlanSummary(plan);
+  const { description, board, isRunnable } = usePlanSummary(plan);
   const teamName = useEventTeamName(event, plan);
   const planType = PLAN_TYPES[event.type];
 
@@ -40,7 +40,7 @@ export function NextEventCard({ event, nowMs }: NextEventCardProps) {
       : `Next up · ${formatUpcomingStart(event.start, toDateKey(nowMs), locale)}`;
   const details = (
     plan
-      ? [teamName, ...facts]
+      ? [teamName, description]
       : [
           teamName || EVENT_TYPE_LABELS[event.type],
           event.location,

@@ -1,5 +1,14 @@
 import moment from 'moment';
-import { array, boolean, date, mixed, number, object, string } from 'yup';
+import {
+  array,
+  boolean,
+  date,
+  mixed,
+  number,
+  object,
+  string,
+  type ObjectSchema,
+} from 'yup';
 import type { CalendarEvent, DocumentContent } from '../documents/types';
 import { collapseWhitespace, MAX_TITLE_LENGTH } from '../text';
 import { parseDateKey, toDateKey, type DateKey } from '../time';
@@ -80,7 +89,7 @@ function createTextSchema(maxLength: number) {
     .max(maxLength, `Use up to ${maxLength} characters.`);
 }
 
-export const eventFormSchema = object({
+export const eventFormSchema: ObjectSchema<EventFormValues> = object({
   type: string().oneOf(EVENT_TYPES).required(),
   title: createTextSchema(MAX_TITLE_LENGTH).transform(collapseWhitespace),
   start: date().required(),

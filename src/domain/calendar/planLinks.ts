@@ -4,6 +4,8 @@ import type {
   DocumentContent,
   TrainingSession,
 } from '../documents/types';
+import { getMatchTitle } from '../matchDay/matchDayEdits';
+import { sortByKey } from '../sorting';
 import { MAX_TITLE_LENGTH, truncateText } from '../text';
 import { toDateKey, type DateKey } from '../time';
 import { EVENT_TYPE_LABELS, type EventType } from './eventTypes';
@@ -23,11 +25,6 @@ export const PLAN_TYPES: Record<EventType, PlanType | undefined> = {
   training: 'session',
   game: 'matchSetup',
   meeting: undefined,
-};
-
-export const PLAN_LABELS: Record<PlanType, string> = {
-  session: 'Session',
-  matchSetup: 'Match day',
 };
 
 export const PLAN_NOUNS: Record<PlanType, string> = {
@@ -57,7 +54,7 @@ export function setLinkedPlan<Event extends LinkFields>(
 export function getPlanTitle(plan: Plan): string {
   return plan.documentType === 'session'
     ? plan.title
-    : truncateText(`vs ${plan.opponent}`, MAX_TITLE_LENGTH);
+    : truncateText(getMatchTitle(plan), MAX_TITLE_LENGTH);
 }
 
 /** Links `plan`. An event with no team, or no title of its own, takes the plan's. */
@@ -85,15 +82,12 @@ export function findLinkedEvents(
   events: readonly CalendarEvent[],
   planId: string,
 ): CalendarEvent[] {
-  return events
-    .filter(
-      event =>
-        (event.sessionId === planId || event.matchSetupId === planId) &&
-        !event.conflictSourceId,
-    )
-    .sort(
-      (first, second) => Date.parse(first.start) - Date.parse(second.start),
-    );
+  const linkedEvents = events.filter(
+    event =>
+      (event.sessionId === planId || event.matchSetupId === planId) &&
+      !event.conflictSourceId,
+  );
+  return sortByKey(linkedEvents, event => Date.parse(event.start));
 }
 
 export interface PlanDateChange extends PlanReference {

@@ -1,4 +1,5 @@
 import type { CalendarEvent, TrainingSession } from '../documents/types';
+import { sortByKey } from '../sorting';
 import { isSameName } from '../team/roster';
 import type { TeamReference } from '../team/teamFilter';
 import type { DateKey } from '../time';
@@ -22,16 +23,16 @@ export function findLastSession(
   date: DateKey,
   team: TeamReference,
 ): TrainingSession | undefined {
-  const latestFirst = sessions
-    .filter(
-      session =>
-        session.date <= date &&
-        session.exerciseIds.length > 0 &&
-        !session.conflictSourceId,
-    )
-    .map(session => ({ session, key: session.date + session.updatedAt }))
-    .sort((first, second) => (first.key < second.key ? 1 : -1))
-    .map(({ session }) => session);
+  const candidates = sessions.filter(
+    session =>
+      session.date <= date &&
+      session.exerciseIds.length > 0 &&
+      !session.conflictSourceId,
+  );
+  const latestFirst = sortByKey(
+    candidates,
+    session => session.date + session.updatedAt,
+  ).reverse();
   return (
     latestFirst.find(session => isSameTeam(session, team)) ?? latestFirst[0]
   );
@@ -42,13 +43,7 @@ export function sortPlansByProximity(
   plans: readonly Plan[],
   date: DateKey,
 ): Plan[] {
-  return plans
-    .map(plan => ({
-      plan,
-      distance: Math.abs(countDaysBetween(date, plan.date)),
-    }))
-    .sort((first, second) => first.distance - second.distance)
-    .map(({ plan }) => plan);
+  return sortByKey(plans, plan => Math.abs(countDaysBetween(date, plan.date)));
 }
 
 /** Returns the locations that `events` use most, most used first. */

@@ -1,6 +1,9 @@
 import type { Team } from '../documents/types';
+import { getTitleSortKey, sortByKey } from '../sorting';
 import { getTeamName, type TeamReference } from '../team/teamFilter';
 import { foldText } from '../text';
+
+const LAST_SORT_KEY = '\uffff';
 
 export interface EventTeam {
   /** The folded name, so that a typed name matches the club team. It is empty for no team. */
@@ -23,9 +26,8 @@ export function toEventTeam(name: string): EventTeam {
 
 /** Returns each of `teams` once, by name, with no team last. */
 export function listDistinctTeams(teams: readonly EventTeam[]): EventTeam[] {
-  return [...new Map(teams.map(team => [team.key, team])).values()].sort(
-    (first, second) =>
-      Number(!first.key) - Number(!second.key) ||
-      first.key.localeCompare(second.key, undefined, { numeric: true }),
+  const teamsByKey = new Map(teams.map(team => [team.key, team]));
+  return sortByKey([...teamsByKey.values()], ({ name }) =>
+    name ? getTitleSortKey(name) : LAST_SORT_KEY,
   );
 }

@@ -48,7 +48,13 @@ export function EventEditorScreen({
   }
 
   if (!draft.document) {
-    return <UnavailableDocument title="Event" status={draft.status} />;
+    return (
+      <UnavailableDocument
+        title="Event"
+        status={draft.status}
+        document={undefined}
+      />
+    );
   }
   return (
     <EventEditor
