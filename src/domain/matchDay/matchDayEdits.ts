@@ -1,6 +1,6 @@
 import { createEmptyFrame } from '../board/frameEdits';
 import { resolveBoard } from '../board/resolveBoard';
-import type { Board, Frame, Player } from '../documents/types';
+import type { Board, Frame, Player, Surface, Team } from '../documents/types';
 import {
   buildFormationSlots,
   getDefaultTeamSize,
@@ -25,6 +25,8 @@ import { writeSquad } from './writeSquad';
 export const MAX_SET_PIECE_COUNT = 20;
 export const MAX_NOTES_LENGTH = 5000;
 
+const HOCKEY_VARIANTS_BY_TEAM_SIZE: Record<number, Surface['variant']> = { 5: 'rink', 6: 'ice' };
+
 export type MatchDetails = Pick<
   MatchDay,
   'sport' | 'surface' | 'opponent' | 'date' | 'team' | 'teamId' | 'teamSize'
@@ -47,6 +49,18 @@ export function getMatchTeamSize({
   teamSize,
 }: Pick<MatchDay, 'sport' | 'surface' | 'teamSize'>): number {
   return teamSize ?? getDefaultTeamSize(getSurfaceKind(sport, surface));
+}
+
+/** The details that choosing `team` settles. A hockey team's size tells its surface. */
+export function getTeamDetails({ id, name, sport, size }: Team): Omit<MatchDetails, 'opponent' | 'date'> {
+  const variant = HOCKEY_VARIANTS_BY_TEAM_SIZE[size] ?? 'field';
+  return {
+    sport,
+    surface: sport === 'hockey' ? { variant } : undefined,
+    team: name,
+    teamId: id,
+    teamSize: size,
+  };
 }
 
 export function listMatchFormations(details: MatchDetails) {
@@ -176,13 +190,20 @@ export function findPreviousMatchDay<Summary extends MatchSummary>(
     .sort((first, second) => second.date.localeCompare(first.date))[0];
 }
 
+/** The fields that say who plays where. */
+export function getLineUpFields(matchDay: MatchDay): Partial<MatchDay> {
+  const { surface, teamSize, formationName, formationFrame } = matchDay;
+  const { starters, subs, playerIdsByName, unavailablePlayerIds } = matchDay;
+  return { surface, teamSize, formationName, formationFrame, starters, subs, playerIdsByName, unavailablePlayerIds };
+}
+
 /** Takes the formation and line-up of `previous`, without those who are unavailable for this match. */
 export function copyLineUp<Stored extends MatchDay>(
   matchDay: Stored,
   players: readonly Player[],
   previous: MatchDay,
 ): Stored {
-  const { surface, teamSize, formationName, formationFrame } = previous;
+  
   let squad: Squad = { ...readSquad(previous, players), unavailable: [] };
   for (const absentee of readSquad(matchDay, players).unavailable) {
     // The previous match day may list a rostered player under an earlier name.
@@ -193,7 +214,7 @@ export function copyLineUp<Stored extends MatchDay>(
     squad = moveToGroup(squad, listed ?? absentee, 'unavailable');
   }
   return writeSquad(
-    { ...matchDay, surface, teamSize, formationName, formationFrame },
+    { ...matchDay, ...getLineUpFields(previous) },
     squad,
   );
 }

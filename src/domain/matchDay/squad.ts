@@ -1,5 +1,5 @@
 import type { BoardItem, DocumentContent, Player } from '../documents/types';
-import { findPlayerByName, sortPlayers } from '../team/roster';
+import { findByName, sortPlayers } from '../team/roster';
 
 export type MatchDay = DocumentContent<'matchSetup'>;
 
@@ -37,6 +37,12 @@ export function isPositionToken({ type }: BoardItem): boolean {
   return type === 'playerA' || type === 'goalkeeper';
 }
 
+/** "Position 9: Kenji Sato", for a screen reader. */
+export function describePosition({ token, member }: Position): string {
+  const name = token.type === 'goalkeeper' ? 'Goalkeeper' : `Position ${getFormationLabel(token)}`;
+  return `${name}: ${member?.name ?? 'vacant'}`;
+}
+
 export function listStarters({ positions }: Squad): Member[] {
   return positions.flatMap(position => position.member ?? []);
 }
@@ -64,10 +70,10 @@ export function readSquad(
     }
     const player =
       players.find(({ id }) => id === idsByName.get(name)) ??
-      findPlayerByName(players, name);
+      findByName(players, name);
     const member = { id: idsByName.get(name), ...player, name };
     if (
-      findPlayerByName(members, name) ||
+      findByName(members, name) ||
       members.some(({ id }) => id !== undefined && id === member.id)
     ) {
       return [];
@@ -94,7 +100,7 @@ export function readSquad(
   const reserves = sortPlayers(players).filter(
     player =>
       !members.some(({ id }) => id === player.id) &&
-      !findPlayerByName(members, player.name),
+      !findByName(members, player.name),
   );
   return { positions, subs, reserves, unavailable };
 }

@@ -92,13 +92,11 @@ export function buildGridCaptionShapes(
   ];
 }
 
-/** The shapes of `items` without the surface, in painting order. */
+/** The shapes of `items` without the surface, in painting order. Lines still attach to items that are not drawn. */
 export function buildItemShapes(
   viewport: Viewport,
   items: readonly BoardItem[],
-  paletteName: PaletteName = 'screen',
-): Shape[] {
-  return sortItemsByLayer(items).flatMap(item => {
+  paletteName: PaletteName = 'screen', isDrawn: (item: BoardItem) => boolean = () => true): Shape[] { return sortItemsByLayer(items.filter(isDrawn)).flatMap(item => {
     if (item.type === 'zone') {
       return buildZoneShapes(item, viewport, paletteName);
     }

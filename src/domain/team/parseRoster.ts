@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { foldText } from '../text';
 import {
-  findPlayerByName,
+  findByName,
   MAX_PLAYER_NAME_LENGTH,
   MAX_POSITION_LENGTH,
   MAX_SHIRT_NUMBER,
@@ -149,7 +149,7 @@ function checkRepeats(
   const earlierPlayers = earlierLines.flatMap(earlier =>
     earlier.player && !earlier.isHeading ? [earlier.player] : [],
   );
-  if (findPlayerByName(earlierPlayers, player.name)) {
+  if (findByName(earlierPlayers, player.name)) {
     const issue = 'Listed twice. If these are two players, add an initial.';
     return { ...line, player: undefined, issue };
   }

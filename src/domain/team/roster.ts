@@ -14,7 +14,7 @@ export function isSameName(first: string, second: string): boolean {
   return foldText(first) === foldText(second);
 }
 
-export function findPlayerByName<Named extends { name: string }>(
+export function findByName<Named extends { name: string }>(
   players: readonly Named[],
   name: string,
 ): Named | undefined {
@@ -31,7 +31,7 @@ export function mergePlayers(
   createId: () => string,
 ): Player[] {
   const updatedPlayers = players.map(player => {
-    const update = findPlayerByName(additions, player.name);
+    const update = findByName(additions, player.name);
     return {
       ...player,
       number: update?.number ?? player.number,
@@ -39,7 +39,7 @@ export function mergePlayers(
     };
   });
   const newPlayers = additions
-    .filter(addition => !findPlayerByName(players, addition.name))
+    .filter(addition => !findByName(players, addition.name))
     .map(addition => ({ ...addition, id: createId() }));
   return [...updatedPlayers, ...newPlayers];
 }
