@@ -6,6 +6,7 @@ import { ExerciseDetailsScreen } from '../screens/Exercise/ExerciseDetailsScreen
 import { ExerciseFormScreen } from '../screens/Exercise/ExerciseFormScreen';
 import { FormationEditorScreen } from '../screens/MatchDay/FormationEditorScreen';
 import { MatchDayScreen } from '../screens/MatchDay/MatchDayScreen';
+import { MatchDetailsScreen } from '../screens/MatchDay/MatchDetailsScreen';
 import { NoteEditorScreen } from '../screens/Notes/NoteEditorScreen';
 import { NoteSketchScreen } from '../screens/Notes/NoteSketchScreen';
 import { PdfPreviewScreen } from '../screens/PdfPreview/PdfPreviewScreen';
@@ -46,6 +47,7 @@ export const clubScreens = (
     />
     <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
     <Stack.Screen name="MatchDay" component={MatchDayScreen} />
+    <Stack.Screen name="MatchDetails" component={MatchDetailsScreen} />
     <Stack.Screen
       name="FormationEditor"
       component={FormationEditorScreen}

@@ -42,6 +42,7 @@ export type RootParameters = {
     documentId: string;
   };
   MatchDay: (PlanParameters & { matchSetupId?: string }) | undefined;
+  MatchDetails: { matchSetupId: string };
   FormationEditor: { matchSetupId: string };
   NoteEditor: { noteId?: string } | undefined;
   NoteSketch: { noteId: string };

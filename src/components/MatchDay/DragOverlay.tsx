@@ -1,4 +1,7 @@
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { findDropSpot, type Spot } from '../../domain/matchDay/lineUpLayout';
 import type { Member } from '../../domain/matchDay/squad';
 import type { Point } from '../../domain/surfaces/geometry';
@@ -56,7 +59,15 @@ const useStyles = createThemedStyles(({ colors }) => {
       pointerEvents: 'none',
     }) as const;
   return {
-    ring: { ...createCircle(RING_SIZE), borderWidth: 3, borderColor: colors.accent },
-    shirt: { ...createCircle(SHIRT_SIZE), borderWidth: 2, borderColor: colors.white },
+    ring: {
+      ...createCircle(RING_SIZE),
+      borderWidth: 3,
+      borderColor: colors.accent,
+    },
+    shirt: {
+      ...createCircle(SHIRT_SIZE),
+      borderWidth: 2,
+      borderColor: colors.white,
+    },
   };
 });

@@ -42,7 +42,11 @@ export function DraggableSpot({
   style,
   children,
 }: DraggableSpotProps) {
-  const frame = { ...size, left: spot.x - size.width / 2, top: spot.y - size.height / 2 };
+  const frame = {
+    ...size,
+    left: spot.x - size.width / 2,
+    top: spot.y - size.height / 2,
+  };
   const pan = Gesture.Pan()
     .withTestId(`${spot.kind}-${spot.index}`)
     .enabled(drag !== undefined)
@@ -51,28 +55,40 @@ export function DraggableSpot({
     const { point, onStart, onEnd } = drag;
     pan
       .onStart(() => {
-'worklet';
+        'worklet';
         point.set({ x: spot.x, y: spot.y });
         scheduleOnRN(onStart, spot);
       })
       .onUpdate(({ translationX, translationY }) => {
-'worklet';
+        'worklet';
         point.set({ x: spot.x + translationX, y: spot.y + translationY });
       })
       .onEnd((_, isCompleted) => {
-'worklet';
+        'worklet';
         scheduleOnRN(onEnd, spot, isCompleted ? point.get() : undefined);
       });
   }
   return (
     <GestureDetector gesture={pan} touchAction={drag ? 'none' : 'auto'}>
-      <View collapsable={false} style={[styles.spot, frame, isLifted && styles.lifted]}>
+      <View
+        collapsable={false}
+        style={[styles.spot, frame, isLifted && styles.lifted]}
+      >
         {onPress ? (
-          <Touchable label={label} onPress={onPress} style={[styles.content, style]}>
+          <Touchable
+            label={label}
+            onPress={onPress}
+            style={[styles.content, style]}
+          >
             {children}
           </Touchable>
         ) : (
-          <View accessible role="img" aria-label={label} style={[styles.content, style]}>
+          <View
+            accessible
+            role="img"
+            aria-label={label}
+            style={[styles.content, style]}
+          >
             {children}
           </View>
         )}

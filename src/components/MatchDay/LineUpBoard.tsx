@@ -3,7 +3,10 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { useSharedValue } from 'react-native-reanimated';
-import { getShortName, listLineUpItems } from '../../domain/matchDay/lineUpDrawing';
+import {
+  getShortName,
+  listLineUpItems,
+} from '../../domain/matchDay/lineUpDrawing';
 import {
   dropMember,
   findDropSpot,
@@ -11,11 +14,17 @@ import {
   layOutLineUp,
   type Spot,
 } from '../../domain/matchDay/lineUpLayout';
-import { describePosition, isPositionToken } from '../../domain/matchDay/squad';
+import { isPositionToken } from '../../domain/matchDay/matchFormat';
+import { describePosition } from '../../domain/matchDay/squad';
 import { buildItemShapes } from '../../domain/shapes/frameShapes';
 import { buildSurfaceShapes } from '../../domain/shapes/surfaceShapes';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { ShapeCanvas } from '../Board/ShapeCanvas';
 import { ShirtNumber } from '../Teams/ShirtNumber';
 import { Icon, Row, Text } from '../ui';
@@ -28,20 +37,35 @@ const POSITION_SIZE = { width: MIN_TOUCH_SIZE + 8, height: MIN_TOUCH_SIZE + 8 };
 const MAX_FONT_SCALE = 1.5;
 
 /** The formation and the bench. A player is dragged from either onto the other. */
-export function LineUpBoard({ lineUp, width }: { lineUp: LineUp; width: number }) {
+export function LineUpBoard({
+  lineUp,
+  width,
+}: {
+  lineUp: LineUp;
+  width: number;
+}) {
   const { matchDay, squad, canEdit, editSquad, select } = lineUp;
   const styles = useStyles();
   const { fontScale: systemFontScale, isWide } = useWindowLayout();
   const fontScale = Math.min(MAX_FONT_SCALE, Math.max(1, systemFontScale));
-  const { viewport, bench, seatSize, positionSpots, seatSpots, height } = useMemo(
-    () => layOutLineUp(matchDay, squad, { width, fontScale, isWide }),
-    [matchDay, squad, width, fontScale, isWide],
+  const { viewport, bench, seatSize, positionSpots, seatSpots, height } =
+    useMemo(
+      () => layOutLineUp(matchDay, squad, { width, fontScale, isWide }),
+      [matchDay, squad, width, fontScale, isWide],
+    );
+  const items = useMemo(
+    () => listLineUpItems(matchDay, squad),
+    [matchDay, squad],
   );
-  const items = useMemo(() => listLineUpItems(matchDay, squad), [matchDay, squad]);
   const backgroundShapes = useMemo(
     () => [
       ...buildSurfaceShapes(viewport),
-      ...buildItemShapes(viewport, items, 'screen', item => !isPositionToken(item)),
+      ...buildItemShapes(
+        viewport,
+        items,
+        'screen',
+        item => !isPositionToken(item),
+      ),
     ],
     [viewport, items],
   );
@@ -82,7 +106,11 @@ export function LineUpBoard({ lineUp, width }: { lineUp: LineUp; width: number }
           label={describePosition(position)}
           onPress={select && (() => select({ kind: 'position', position }))}
         >
-          <PositionToken token={token} viewport={viewport} isVacant={!!select && !position.member} />
+          <PositionToken
+            token={token}
+            viewport={viewport}
+            isVacant={!!select && !position.member}
+          />
         </DraggableSpot>
       )
     );
@@ -97,10 +125,18 @@ export function LineUpBoard({ lineUp, width }: { lineUp: LineUp; width: number }
           {...getSpotProps(spot)}
           size={seatSize}
           label={member ? `Substitute: ${member.name}` : 'Add a substitute'}
-          onPress={select && (() => select(member ? { kind: 'member', member } : { kind: 'bench' }))}
+          onPress={
+            select &&
+            (() =>
+              select(member ? { kind: 'member', member } : { kind: 'bench' }))
+          }
           style={[styles.seat, !member && styles.emptySeat]}
         >
-          {member ? <ShirtNumber player={member} /> : <Icon icon={Plus} color="textSecondary" />}
+          {member ? (
+            <ShirtNumber player={member} />
+          ) : (
+            <Icon icon={Plus} color="textSecondary" />
+          )}
           <Text
             variant="caption"
             color={member ? 'text' : 'textSecondary'}
@@ -115,7 +151,12 @@ export function LineUpBoard({ lineUp, width }: { lineUp: LineUp; width: number }
   }
 
   const dragHint = canEdit && squad.subs.length > 0 && 'Drag a player to swap';
-  const headingFrame = { left: bench.x, top: bench.y, width: bench.width, height: bench.headingHeight };
+  const headingFrame = {
+    left: bench.x,
+    top: bench.y,
+    width: bench.width,
+    height: bench.headingHeight,
+  };
   return (
     <View style={{ height }}>
       <View aria-hidden style={styles.surface}>
@@ -123,22 +164,42 @@ export function LineUpBoard({ lineUp, width }: { lineUp: LineUp; width: number }
       </View>
       {positionSpots.map(renderPosition)}
       <Row style={[styles.heading, headingFrame]}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           Substitutes
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.hint}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.hint}
+        >
           {squad.subs.length === 0 ? 'None yet' : dragHint}
         </Text>
       </Row>
       {seatSpots.map(renderSeat)}
-      {liftedMember && <DragOverlay member={liftedMember} point={drag.point} spots={spots} />}
+      {liftedMember && (
+        <DragOverlay member={liftedMember} point={drag.point} spots={spots} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  surface: { alignSelf: 'flex-start', borderRadius: radii.card, overflow: 'hidden' },
-  heading: { position: 'absolute', justifyContent: 'space-between', paddingBottom: spacing.sm },
+  surface: {
+    alignSelf: 'flex-start',
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  heading: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.sm,
+  },
   hint: { flexShrink: 1 },
   seat: {
     gap: spacing.xs,
@@ -148,5 +209,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  emptySeat: { borderStyle: 'dashed', borderColor: colors.borderStrong, backgroundColor: colors.background },
+  emptySeat: {
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.background,
+  },
 }));

@@ -1,5 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { getFormationLabel, listStarters, type Member, type Position } from '../../domain/matchDay/squad';
+import { getFormationLabel } from '../../domain/matchDay/matchFormat';
+import {
+  listStarters,
+  type Member,
+  type Position,
+} from '../../domain/matchDay/squad';
 import { PlayerRow } from '../Teams/PlayerRow';
 import { ShirtNumber } from '../Teams/ShirtNumber';
 import { Button, Columns, ListCard, ListRow, Section } from '../ui';
@@ -17,7 +22,9 @@ export function LineUpLists({ lineUp: { squad, select } }: { lineUp: LineUp }) {
       <ListRow
         key={token.id}
         title={select ? 'Choose a player' : 'Not picked yet'}
-        subtitle={token.type === 'goalkeeper' ? 'Goalkeeper' : `Position ${label}`}
+        subtitle={
+          token.type === 'goalkeeper' ? 'Goalkeeper' : `Position ${label}`
+        }
         leading={<ShirtNumber isMuted player={{ name: select ? '+' : '?' }} />}
         onPress={onPress}
       />
@@ -54,7 +61,10 @@ export function LineUpLists({ lineUp: { squad, select } }: { lineUp: LineUp }) {
   return (
     <Columns
       first={
-        <Section title="Starting" detail={`${listStarters(squad).length} of ${squad.positions.length}`}>
+        <Section
+          title="Starting"
+          detail={`${listStarters(squad).length} of ${squad.positions.length}`}
+        >
           <ListCard>{squad.positions.map(renderPosition)}</ListCard>
         </Section>
       }
@@ -63,7 +73,12 @@ export function LineUpLists({ lineUp: { squad, select } }: { lineUp: LineUp }) {
           <Section title="Substitutes" detail={String(squad.subs.length)}>
             {renderMembers(squad.subs)}
             {select && (
-              <Button variant="dashed" icon={Plus} label="Add a substitute" onPress={() => select({ kind: 'bench' })} />
+              <Button
+                variant="dashed"
+                icon={Plus}
+                label="Add a substitute"
+                onPress={() => select({ kind: 'bench' })}
+              />
             )}
           </Section>
           {renderOptionalGroup('Not selected', squad.reserves)}

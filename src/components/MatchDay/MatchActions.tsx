@@ -29,7 +29,12 @@ interface MatchActionsProps {
 }
 
 /** The header's buttons and their sheets. */
-export function MatchActions({ lineUp, subtitle, onEditDetails, onDelete }: MatchActionsProps) {
+export function MatchActions({
+  lineUp,
+  subtitle,
+  onEditDetails,
+  onDelete,
+}: MatchActionsProps) {
   const { matchDay, squad, fill, copy } = lineUp;
   const navigation = useNavigation();
   const { isViewer } = useClubAccess();
@@ -39,17 +44,34 @@ export function MatchActions({ lineUp, subtitle, onEditDetails, onDelete }: Matc
   const [poster, setPoster] = useState<Drawing>();
   const closeMenu = () => setOpenMenu(undefined);
   const title = getMatchTitle(matchDay);
-  const posterSubtitle = [subtitle, matchDay.formationName].filter(Boolean).join(' · ');
+  const posterSubtitle = [subtitle, matchDay.formationName]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
       <IconButton
         label="Export team sheet"
         icon={FileText}
-        onPress={() => navigation.navigate('PdfPreview', { documentType: 'matchSetup', documentId: matchDay.id })}
+        onPress={() =>
+          navigation.navigate('PdfPreview', {
+            documentType: 'matchSetup',
+            documentId: matchDay.id,
+          })
+        }
       />
-      <IconButton label="Share" icon={ShareIcon} onPress={() => setOpenMenu('share')} />
-      {!isViewer && <IconButton label="More" icon={Ellipsis} onPress={() => setOpenMenu('more')} />}
+      <IconButton
+        label="Share"
+        icon={ShareIcon}
+        onPress={() => setOpenMenu('share')}
+      />
+      {!isViewer && (
+        <IconButton
+          label="More"
+          icon={Ellipsis}
+          onPress={() => setOpenMenu('more')}
+        />
+      )}
       <MenuSheet
         title="Share"
         isOpen={openMenu === 'share'}
@@ -59,7 +81,8 @@ export function MatchActions({ lineUp, subtitle, onEditDetails, onDelete }: Matc
             label: 'Line-up as an image',
             description: 'For players and parents',
             icon: ImageIcon,
-            onPress: () => setPoster(buildLineUpPoster(matchDay, squad, posterSubtitle)),
+            onPress: () =>
+              setPoster(buildLineUpPoster(matchDay, squad, posterSubtitle)),
           },
           {
             label: 'Link for staff',
@@ -78,11 +101,25 @@ export function MatchActions({ lineUp, subtitle, onEditDetails, onDelete }: Matc
           {
             label: 'Move players and draw',
             icon: Move,
-            onPress: () => guardEdit(() => navigation.navigate('FormationEditor', { matchSetupId: matchDay.id })),
+            onPress: () =>
+              guardEdit(() =>
+                navigation.navigate('FormationEditor', {
+                  matchSetupId: matchDay.id,
+                }),
+              ),
           },
           fill && { label: 'Fill from the team', icon: Users, onPress: fill },
-          copy && { label: 'Copy the previous line-up', icon: Copy, onPress: copy },
-          { label: 'Delete match day', icon: Trash, isDestructive: true, onPress: () => guardEdit(onDelete) },
+          copy && {
+            label: 'Copy the previous line-up',
+            icon: Copy,
+            onPress: copy,
+          },
+          {
+            label: 'Delete match day',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => guardEdit(onDelete),
+          },
         ]}
       />
       <ShareImageSheet

@@ -24,13 +24,30 @@ export function MatchDayList({ query }: { query: string }) {
     const isMatch = createSearchMatcher(query);
     return summaries.filter(isMyTeam).filter(summary => {
       const { opponent, starters, subs } = summary;
-      return !query || isMatch(foldText(['vs', opponent, getTeamName(teams, summary), ...starters, ...subs].join(' ')));
+      return (
+        !query ||
+        isMatch(
+          foldText(
+            [
+              'vs',
+              opponent,
+              getTeamName(teams, summary),
+              ...starters,
+              ...subs,
+            ].join(' '),
+          ),
+        )
+      );
     });
   }, [summaries, teams, isMyTeam, query]);
   const planMatchDay = () => guardEdit(() => navigation.navigate('MatchDay'));
 
   const empty = query.trim() ? (
-    <EmptyState icon={SearchX} title="No match days found" message="Search by the opponent, the team, or a player." />
+    <EmptyState
+      icon={SearchX}
+      title="No match days found"
+      message="Search by the opponent, the team, or a player."
+    />
   ) : (
     <EmptyState
       icon={Trophy}
@@ -40,7 +57,11 @@ export function MatchDayList({ query }: { query: string }) {
           ? 'Line-ups that your staff pick will appear here.'
           : 'Pick a formation and a line-up, then print the team sheet or share it.'
       }
-      action={isViewer ? undefined : { label: 'Plan your first match', onPress: planMatchDay }}
+      action={
+        isViewer
+          ? undefined
+          : { label: 'Plan your first match', onPress: planMatchDay }
+      }
     />
   );
   return (
@@ -48,7 +69,11 @@ export function MatchDayList({ query }: { query: string }) {
       <PlanList
         plans={matchDays}
         renderPlan={(summary, isToday) => (
-          <MatchDayCard summary={summary} teamName={getTeamName(teams, summary)} isToday={isToday} />
+          <MatchDayCard
+            summary={summary}
+            teamName={getTeamName(teams, summary)}
+            isToday={isToday}
+          />
         )}
         empty={empty}
       />

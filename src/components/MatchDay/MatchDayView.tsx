@@ -12,7 +12,13 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { PlanScheduleRow } from '../Calendar/PlanScheduleRow';
 import { ConflictBanner } from '../Sync/ConflictBanner';
-import { Columns, Screen, ScreenHeader, ScrollContent, SegmentedControl } from '../ui';
+import {
+  Columns,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SegmentedControl,
+} from '../ui';
 import { LineUpBoard } from './LineUpBoard';
 import { LineUpLists } from './LineUpLists';
 import { LineUpShortcuts } from './LineUpShortcuts';
@@ -45,9 +51,14 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
   const [tab, setTab] = useState<Tab>('formation');
   const lineUp = useLineUp(matchDay, draft.save);
   const { squad, team, players } = lineUp;
-  const subtitle = [formatDate(matchDay.date), team?.name ?? matchDay.team].filter(Boolean).join(' · ');
+  const subtitle = [formatDate(matchDay.date), team?.name ?? matchDay.team]
+    .filter(Boolean)
+    .join(' · ');
   const isHeadingFixed = height >= MIN_FIXED_HEADING_HEIGHT && !hasLargeText;
-  const editDetails = () => guardEdit(() => navigation.navigate('MatchDetails', { matchSetupId: matchDay.id }));
+  const editDetails = () =>
+    guardEdit(() =>
+      navigation.navigate('MatchDetails', { matchSetupId: matchDay.id }),
+    );
 
   function deleteMatchDay() {
     if (draft.save() && remove(matchDay, 'Match day deleted')) {
@@ -61,14 +72,19 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
         matchDay={matchDay}
         subtitle={subtitle}
         onEditDetails={editDetails}
-        onSelectFormation={formation => draft.save(current => setFormation(current, players, formation))}
+        onSelectFormation={formation =>
+          draft.save(current => setFormation(current, players, formation))
+        }
       />
       <SegmentedControl<Tab>
         value={tab}
         onChange={setTab}
         options={[
           { value: 'formation', label: 'Formation' },
-          { value: 'lineUp', label: `Line-up ${listStarters(squad).length}/${squad.positions.length}` },
+          {
+            value: 'lineUp',
+            label: `Line-up ${listStarters(squad).length}/${squad.positions.length}`,
+          },
           { value: 'notes', label: 'Notes' },
         ]}
       />
@@ -79,7 +95,12 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
       <ScreenHeader
         title="Match day"
         actions={
-          <MatchActions lineUp={lineUp} subtitle={subtitle} onEditDetails={editDetails} onDelete={deleteMatchDay} />
+          <MatchActions
+            lineUp={lineUp}
+            subtitle={subtitle}
+            onEditDetails={editDetails}
+            onDelete={deleteMatchDay}
+          />
         }
       >
         {isHeadingFixed && heading}
@@ -90,16 +111,28 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
         {tab !== 'notes' && <LineUpShortcuts lineUp={lineUp} />}
         {tab === 'formation' && (
           <>
-            <LineUpBoard lineUp={lineUp} width={width - insets.left - insets.right - 2 * spacing.lg} />
+            <LineUpBoard
+              lineUp={lineUp}
+              width={width - insets.left - insets.right - 2 * spacing.lg}
+            />
             <Columns
               first={<PlanScheduleRow plan={matchDay} eventId={eventId} />}
-              second={<SetPieceSection matchDay={matchDay} onChange={setPieceIds => draft.save({ setPieceIds })} />}
+              second={
+                <SetPieceSection
+                  matchDay={matchDay}
+                  onChange={setPieceIds => draft.save({ setPieceIds })}
+                />
+              }
             />
           </>
         )}
         {tab === 'lineUp' && <LineUpLists lineUp={lineUp} />}
         {tab === 'notes' && (
-          <MatchNotes notes={matchDay.notes} onChange={notes => draft.update({ notes })} onBlur={() => draft.save()} />
+          <MatchNotes
+            notes={matchDay.notes}
+            onChange={notes => draft.update({ notes })}
+            onBlur={() => draft.save()}
+          />
         )}
       </ScrollContent>
       <SelectionSheet lineUp={lineUp} />

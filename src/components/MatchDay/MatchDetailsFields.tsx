@@ -1,18 +1,17 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { Sport, Surface, Team } from '../../domain/documents/types';
-import { getMatchTeamSize, getTeamDetails, type MatchDetails } from '../../domain/matchDay/matchDayEdits';
+import { getMatchTeamSize } from '../../domain/matchDay/matchFormat';
+import {
+  getTeamDetails,
+  type MatchDetails,
+} from '../../domain/matchDay/matchDayEdits';
+import { SPORTS } from '../../domain/sports';
 import { MAX_TEAM_SIZE } from '../../domain/team/roster';
 import { parseDateKey, toDateKey } from '../../domain/time';
 import { usePreference } from '../../hooks/usePreference';
-import { SportField } from '../Teams/SportField';
+import { HockeyChoices, SportChoices } from '../BoardEditor/SurfaceChoices';
 import { TeamField, type TeamChoice } from '../Teams/TeamField';
-import { DateTimeField, Field, FormTextField, SegmentedControl, Stepper } from '../ui';
-
-const HOCKEY_SURFACES = [
-  { value: 'field', label: 'Field' },
-  { value: 'rink', label: 'Rink' },
-  { value: 'ice', label: 'Ice' },
-] as const;
+import { DateTimeField, Field, FormTextField, Stepper } from '../ui';
 
 interface MatchDetailsFieldsProps {
   form: UseFormReturn<MatchDetails>;
@@ -20,7 +19,10 @@ interface MatchDetailsFieldsProps {
   isSportLocked?: boolean;
 }
 
-export function MatchDetailsFields({ form, isSportLocked }: MatchDetailsFieldsProps) {
+export function MatchDetailsFields({
+  form,
+  isSportLocked,
+}: MatchDetailsFieldsProps) {
   const { control, setValue } = form;
   const details = useWatch({ control }) as MatchDetails;
   const [hockeyVariant, setHockeyVariant] = usePreference('hockeyVariant');
@@ -33,7 +35,11 @@ export function MatchDetailsFields({ form, isSportLocked }: MatchDetailsFieldsPr
 
   function selectSurface(sport: Sport, variant: Surface['variant']) {
     const surface = sport === 'hockey' ? { variant } : undefined;
-    updateDetails({ sport, surface, teamSize: getMatchTeamSize({ sport, surface }) });
+    updateDetails({
+      sport,
+      surface,
+      teamSize: getMatchTeamSize({ sport, surface }),
+    });
   }
 
   function selectTeam(choice: TeamChoice, team?: Team) {
@@ -57,12 +63,19 @@ export function MatchDetailsFields({ form, isSportLocked }: MatchDetailsFieldsPr
         onChange={date => updateDetails({ date: toDateKey(date) })}
       />
       <TeamField value={details} onChange={selectTeam} />
-      {!isSportLocked && <SportField value={details.sport} onChange={sport => selectSurface(sport, hockeyVariant)} />}
+      {!isSportLocked && (
+        <Field label="Sport">
+          <SportChoices
+            sports={SPORTS}
+            value={details.sport}
+            onChange={sport => selectSurface(sport, hockeyVariant)}
+          />
+        </Field>
+      )}
       {details.sport === 'hockey' && (
         <Field label="Surface">
-          <SegmentedControl
-            options={HOCKEY_SURFACES}
-            value={details.surface?.variant ?? 'field'}
+          <HockeyChoices
+            value={details.surface?.variant}
             onChange={variant => {
               setHockeyVariant(variant);
               selectSurface('hockey', variant);

@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MatchDetails } from '../../domain/matchDay/matchDayEdits';
 import { useEditGuard } from '../../hooks/useEditGuard';
-import { BottomBar, Button, Card, Screen, ScreenHeader, ScrollContent, useDiscardGuard } from '../ui';
+import {
+  BottomBar,
+  Button,
+  Card,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  useDiscardGuard,
+} from '../ui';
 import { MatchDetailsFields } from './MatchDetailsFields';
 import { useMatchDetailsForm } from './useMatchDetailsForm';
 
@@ -13,7 +21,11 @@ interface MatchDetailsFormProps {
 }
 
 /** The whole screen for a match's opponent, date, team and format. */
-export function MatchDetailsForm({ details, isNew, onSubmit }: MatchDetailsFormProps) {
+export function MatchDetailsForm({
+  details,
+  isNew,
+  onSubmit,
+}: MatchDetailsFormProps) {
   const navigation = useNavigation();
   const guardEdit = useEditGuard();
   const form = useMatchDetailsForm(details);
@@ -33,7 +45,10 @@ export function MatchDetailsForm({ details, isNew, onSubmit }: MatchDetailsFormP
         </Card>
       </ScrollContent>
       <BottomBar>
-        <Button label={isNew ? 'Pick the line-up' : 'Save'} onPress={() => guardEdit(submit)} />
+        <Button
+          label={isNew ? 'Pick the line-up' : 'Save'}
+          onPress={() => guardEdit(submit)}
+        />
       </BottomBar>
     </Screen>
   );

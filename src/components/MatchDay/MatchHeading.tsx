@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MatchSetup } from '../../domain/documents/types';
 import type { Formation } from '../../domain/formations/types';
-import { getMatchTitle, listMatchFormations } from '../../domain/matchDay/matchDayEdits';
+import { listMatchFormations } from '../../domain/matchDay/matchFormat';
+import { getMatchTitle } from '../../domain/matchDay/matchDayEdits';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { MIN_TOUCH_SIZE } from '../../theme';
@@ -18,7 +19,12 @@ interface MatchHeadingProps {
 }
 
 /** The opponent and the date, beside the formation's chip. */
-export function MatchHeading({ matchDay, subtitle, onEditDetails, onSelectFormation }: MatchHeadingProps) {
+export function MatchHeading({
+  matchDay,
+  subtitle,
+  onEditDetails,
+  onSelectFormation,
+}: MatchHeadingProps) {
   const { isViewer } = useClubAccess();
   const guardEdit = useEditGuard();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -27,7 +33,12 @@ export function MatchHeading({ matchDay, subtitle, onEditDetails, onSelectFormat
   const title = getMatchTitle(matchDay);
   const texts = (
     <>
-      <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -45,7 +56,11 @@ export function MatchHeading({ matchDay, subtitle, onEditDetails, onSelectFormat
   }
   return (
     <Row isWrapping>
-      <Touchable label={`Edit details: ${title}, ${subtitle}`} onPress={onEditDetails} style={styles.texts}>
+      <Touchable
+        label={`Edit details: ${title}, ${subtitle}`}
+        onPress={onEditDetails}
+        style={styles.texts}
+      >
         {texts}
       </Touchable>
       <Chip
@@ -54,7 +69,11 @@ export function MatchHeading({ matchDay, subtitle, onEditDetails, onSelectFormat
         trailingIcon={ChevronDown}
         onPress={() => guardEdit(() => setIsChoosing(true))}
       />
-      <Sheet title="Formation" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
+      <Sheet
+        title="Formation"
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      >
         <FormationGrid
           sport={sport}
           surface={surface}
@@ -71,5 +90,10 @@ export function MatchHeading({ matchDay, subtitle, onEditDetails, onSelectFormat
 }
 
 const styles = StyleSheet.create({
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minHeight: MIN_TOUCH_SIZE },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    minHeight: MIN_TOUCH_SIZE,
+  },
 });

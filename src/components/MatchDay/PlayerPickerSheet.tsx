@@ -3,8 +3,8 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getFormationLabel } from '../../domain/matchDay/matchFormat';
 import {
-  getFormationLabel,
   listMembers,
   listStarters,
   type Member,
@@ -45,7 +45,12 @@ function getTitle(position: Position | undefined): string {
 }
 
 /** Chooses who takes a position or joins the bench: a known player, or a typed name. */
-export function PlayerPickerSheet({ squad: currentSquad, position, onEdit, onClose }: PlayerPickerSheetProps) {
+export function PlayerPickerSheet({
+  squad: currentSquad,
+  position,
+  onEdit,
+  onClose,
+}: PlayerPickerSheetProps) {
   const [typedName, setTypedName] = useState('');
   const [error, setError] = useState<string>();
   // The lists hold still while the sheet slides away.
@@ -55,7 +60,12 @@ export function PlayerPickerSheet({ squad: currentSquad, position, onEdit, onClo
   const groups = [
     { title: 'Substitutes', members: position ? squad.subs : [] },
     { title: 'Not selected', members: squad.reserves },
-    { title: 'Starting', members: position ? listStarters(squad).filter(({ name }) => name !== holder?.name) : [] },
+    {
+      title: 'Starting',
+      members: position
+        ? listStarters(squad).filter(({ name }) => name !== holder?.name)
+        : [],
+    },
   ].filter(group => group.members.length > 0);
 
   function finish(edit: (squad: Squad) => Squad) {
@@ -81,21 +91,44 @@ export function PlayerPickerSheet({ squad: currentSquad, position, onEdit, onClo
     } else if (member && squad.unavailable.includes(member)) {
       setError(`${member.name} is marked as unavailable.`);
     } else if (member && !squad.reserves.includes(member)) {
-      setError(`${member.name} is already listed. For another player, add an initial.`);
+      setError(
+        `${member.name} is already listed. For another player, add an initial.`,
+      );
     } else {
       pickMember(member ?? { name });
     }
   }
 
-  const moveHolder = (group: Group) => () => holder && finish(current => moveToGroup(current, holder, group));
+  const moveHolder = (group: Group) => () =>
+    holder && finish(current => moveToGroup(current, holder, group));
 
   return (
-    <Sheet isFlush title={getTitle(position)} isOpen={!squadAtPick} onClose={onClose}>
+    <Sheet
+      isFlush
+      title={getTitle(position)}
+      isOpen={!squadAtPick}
+      onClose={onClose}
+    >
       {holder && (
         <>
-          <ListRow icon={Armchair} title="Move to the bench" trailing={null} onPress={moveHolder('subs')} />
-          <ListRow icon={UserX} title="Mark as unavailable" trailing={null} onPress={moveHolder('unavailable')} />
-          <ListRow icon={UserMinus} title="Leave out" trailing={null} onPress={moveHolder('reserves')} />
+          <ListRow
+            icon={Armchair}
+            title="Move to the bench"
+            trailing={null}
+            onPress={moveHolder('subs')}
+          />
+          <ListRow
+            icon={UserX}
+            title="Mark as unavailable"
+            trailing={null}
+            onPress={moveHolder('unavailable')}
+          />
+          <ListRow
+            icon={UserMinus}
+            title="Leave out"
+            trailing={null}
+            onPress={moveHolder('reserves')}
+          />
         </>
       )}
       <Column gap="sm" style={styles.padded}>
@@ -114,15 +147,27 @@ export function PlayerPickerSheet({ squad: currentSquad, position, onEdit, onClo
           }}
           onSubmitEditing={pickTypedName}
         />
-        {(typedName !== '' || groups.length === 0) && <Button label="Use this name" onPress={pickTypedName} />}
+        {(typedName !== '' || groups.length === 0) && (
+          <Button label="Use this name" onPress={pickTypedName} />
+        )}
       </Column>
       {groups.map(({ title, members }) => (
         <View key={title}>
-          <Text role="heading" variant="overline" color="textSecondary" style={styles.padded}>
+          <Text
+            role="heading"
+            variant="overline"
+            color="textSecondary"
+            style={styles.padded}
+          >
             {title}
           </Text>
           {members.map(member => (
-            <PlayerRow key={member.name} player={member} trailing={null} onPress={() => pickMember(member)} />
+            <PlayerRow
+              key={member.name}
+              player={member}
+              trailing={null}
+              onPress={() => pickMember(member)}
+            />
           ))}
         </View>
       ))}

@@ -1,7 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import type { BoardItem } from '../../domain/documents/types';
-import { buildTokenShapes, getTokenExtent } from '../../domain/shapes/tokenShapes';
+import {
+  buildTokenShapes,
+  getTokenExtent,
+} from '../../domain/shapes/tokenShapes';
 import type { Viewport } from '../../domain/surfaces/viewport';
 import { createThemedStyles, radii } from '../../theme';
 import { ShapeCanvas } from '../Board/ShapeCanvas';
@@ -15,7 +18,11 @@ interface PositionTokenProps {
 }
 
 /** A starter's token and name plate, centered on its parent and overflowing it. */
-export function PositionToken({ token, viewport, isVacant }: PositionTokenProps) {
+export function PositionToken({
+  token,
+  viewport,
+  isVacant,
+}: PositionTokenProps) {
   const styles = useStyles();
   const extent = getTokenExtent(token, viewport);
   const size = { width: 2 * extent, height: 2 * extent };
@@ -23,7 +30,10 @@ export function PositionToken({ token, viewport, isVacant }: PositionTokenProps)
     <View aria-hidden style={[styles.token, size]}>
       <ShapeCanvas
         size={size}
-        shapes={buildTokenShapes(token, viewport, 'screen', { x: extent, y: extent })}
+        shapes={buildTokenShapes(token, viewport, 'screen', {
+          x: extent,
+          y: extent,
+        })}
       />
       {isVacant && (
         <View style={styles.plus}>

@@ -4,7 +4,12 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { Member } from '../../domain/matchDay/squad';
-import { isBenchFull, moveToGroup, moveToPosition, type Group } from '../../domain/matchDay/squadEdits';
+import {
+  isBenchFull,
+  moveToGroup,
+  moveToPosition,
+  type Group,
+} from '../../domain/matchDay/squadEdits';
 import { findByName } from '../../domain/team/roster';
 import { MenuSheet } from '../ui';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
@@ -17,7 +22,8 @@ function MemberMenu({ lineUp, member }: { lineUp: LineUp; member: Member }) {
   const isUnavailable = !!findByName(squad.unavailable, member.name);
   const isRostered = players.some(({ id }) => id === member.id);
   const vacancy = squad.positions.find(position => !position.member);
-  const moveTo = (group: Group) => () => editSquad(current => moveToGroup(current, member, group));
+  const moveTo = (group: Group) => () =>
+    editSquad(current => moveToGroup(current, member, group));
   return (
     <MenuSheet
       isOpen
@@ -28,11 +34,18 @@ function MemberMenu({ lineUp, member }: { lineUp: LineUp; member: Member }) {
           !isUnavailable && {
             label: 'Add to the starting line-up',
             icon: Shirt,
-            onPress: () => editSquad(current => moveToPosition(current, member, vacancy.token.id)),
+            onPress: () =>
+              editSquad(current =>
+                moveToPosition(current, member, vacancy.token.id),
+              ),
           },
         !isSub &&
           !isUnavailable &&
-          !isBenchFull(squad) && { label: 'Add to the bench', icon: Armchair, onPress: moveTo('subs') },
+          !isBenchFull(squad) && {
+            label: 'Add to the bench',
+            icon: Armchair,
+            onPress: moveTo('subs'),
+          },
         isUnavailable
           ? {
               label: 'Mark as available',
@@ -40,8 +53,16 @@ function MemberMenu({ lineUp, member }: { lineUp: LineUp; member: Member }) {
               // A typed name exists only while it is listed, so it returns to the bench.
               onPress: moveTo(isRostered ? 'reserves' : 'subs'),
             }
-          : { label: 'Mark as unavailable', icon: UserX, onPress: moveTo('unavailable') },
-        isSub && { label: 'Leave out', icon: UserMinus, onPress: moveTo('reserves') },
+          : {
+              label: 'Mark as unavailable',
+              icon: UserX,
+              onPress: moveTo('unavailable'),
+            },
+        isSub && {
+          label: 'Leave out',
+          icon: UserMinus,
+          onPress: moveTo('reserves'),
+        },
       ]}
     />
   );

@@ -11,7 +11,15 @@ import { useEditGuard } from '../../hooks/useEditGuard';
 import { radii, spacing } from '../../theme';
 import { ExerciseThumbnail } from '../Board/ExerciseThumbnail';
 import { ExercisePickerSheet } from '../Session/ExercisePickerSheet';
-import { Button, IconButton, ListCard, Row, Section, Text, Touchable } from '../ui';
+import {
+  Button,
+  IconButton,
+  ListCard,
+  Row,
+  Section,
+  Text,
+  Touchable,
+} from '../ui';
 
 interface SetPieceSectionProps {
   matchDay: MatchSetup;
@@ -19,7 +27,10 @@ interface SetPieceSectionProps {
 }
 
 /** The library's set pieces that the team will use in this match. */
-export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChange }: SetPieceSectionProps) {
+export function SetPieceSection({
+  matchDay: { sport, setPieceIds = [] },
+  onChange,
+}: SetPieceSectionProps) {
   const navigation = useNavigation();
   const { isViewer } = useClubAccess();
   const guardEdit = useEditGuard();
@@ -36,7 +47,12 @@ export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChang
           onPress={() => navigation.navigate('ExerciseDetails', { exerciseId })}
           style={styles.link}
         >
-          <ExerciseThumbnail exerciseId={exerciseId} width={88} height={64} style={styles.drawing} />
+          <ExerciseThumbnail
+            exerciseId={exerciseId}
+            width={88}
+            height={64}
+            style={styles.drawing}
+          />
           <Text variant="subheading" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
@@ -46,7 +62,11 @@ export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChang
             label={`Detach ${title}`}
             icon={X}
             color="textSecondary"
-            onPress={() => guardEdit(() => onChange(setPieceIds.filter(id => id !== exerciseId)))}
+            onPress={() =>
+              guardEdit(() =>
+                onChange(setPieceIds.filter(id => id !== exerciseId)),
+              )
+            }
           />
         )}
       </Row>
@@ -57,8 +77,13 @@ export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChang
     return null;
   }
   return (
-    <Section title="Set pieces" detail={freeCount === 0 ? `Up to ${MAX_SET_PIECE_COUNT}` : undefined}>
-      {setPieceIds.length > 0 && <ListCard>{setPieceIds.map(renderSetPiece)}</ListCard>}
+    <Section
+      title="Set pieces"
+      detail={freeCount === 0 ? `Up to ${MAX_SET_PIECE_COUNT}` : undefined}
+    >
+      {setPieceIds.length > 0 && (
+        <ListCard>{setPieceIds.map(renderSetPiece)}</ListCard>
+      )}
       {!isViewer && freeCount > 0 && (
         <Button
           variant="dashed"
@@ -75,7 +100,9 @@ export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChang
         maxCount={freeCount}
         isOpen={isPicking}
         onClose={() => setIsPicking(false)}
-        onPick={pickedIds => onChange([...new Set([...setPieceIds, ...pickedIds])])}
+        onPick={pickedIds =>
+          onChange([...new Set([...setPieceIds, ...pickedIds])])
+        }
       />
     </Section>
   );
@@ -83,7 +110,12 @@ export function SetPieceSection({ matchDay: { sport, setPieceIds = [] }, onChang
 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   drawing: { borderRadius: radii.input },
   title: { flex: 1 },
 });

@@ -1,7 +1,16 @@
 import { useMemo, useState } from 'react';
 import type { MatchSetup, Player } from '../../domain/documents/types';
-import { copyLineUp, findPreviousMatchDay, getLineUpFields } from '../../domain/matchDay/matchDayEdits';
-import { readSquad, type Member, type Position, type Squad } from '../../domain/matchDay/squad';
+import {
+  copyLineUp,
+  findPreviousMatchDay,
+  getLineUpFields,
+} from '../../domain/matchDay/matchDayEdits';
+import {
+  readSquad,
+  type Member,
+  type Position,
+  type Squad,
+} from '../../domain/matchDay/squad';
 import { fillFromTeam } from '../../domain/matchDay/squadEdits';
 import { writeSquad } from '../../domain/matchDay/writeSquad';
 import { findTeam } from '../../domain/team/teamFilter';
@@ -22,19 +31,30 @@ export type Selection =
   | { kind: 'member'; member: Member };
 
 /** The squad of `matchDay` and the edits to it. Each edit is saved at once through `save`. */
-export function useLineUp(matchDay: MatchSetup, save: DraftActions<'matchSetup'>['save']) {
+export function useLineUp(
+  matchDay: MatchSetup,
+  save: DraftActions<'matchSetup'>['save'],
+) {
   const { isViewer, canEdit } = useClubAccess();
   const guardEdit = useEditGuard();
   const { getDocument, save: saveDocument } = useDocumentActions();
   const team = findTeam(useTeams(), matchDay);
   const players = team?.players ?? NO_PLAYERS;
-  const squad = useMemo(() => readSquad(matchDay, players), [matchDay, players]);
+  const squad = useMemo(
+    () => readSquad(matchDay, players),
+    [matchDay, players],
+  );
   const summaries = useDocumentSummaries('matchSetup');
-  const previous = useMemo(() => findPreviousMatchDay(summaries, matchDay), [summaries, matchDay]);
+  const previous = useMemo(
+    () => findPreviousMatchDay(summaries, matchDay),
+    [summaries, matchDay],
+  );
   const [selection, setSelection] = useState<Selection>();
 
   function editSquad(edit: (squad: Squad) => Squad) {
-    return save(current => writeSquad(current, edit(readSquad(current, players))));
+    return save(current =>
+      writeSquad(current, edit(readSquad(current, players))),
+    );
   }
 
   /** Runs an edit that changes many players, and offers to undo it. */
@@ -62,17 +82,26 @@ export function useLineUp(matchDay: MatchSetup, save: DraftActions<'matchSetup'>
     selection,
     clearSelection: () => setSelection(undefined),
     /** Undefined for a viewer. */
-    select: isViewer ? undefined : (next: Selection) => guardEdit(() => setSelection(next)),
+    select: isViewer
+      ? undefined
+      : (next: Selection) => guardEdit(() => setSelection(next)),
     /** Undefined when the team has nobody left to select. */
     fill:
       isViewer || squad.reserves.length === 0
         ? undefined
-        : () => editWithUndo('Line-up filled from the team', () => editSquad(fillFromTeam)),
+        : () =>
+            editWithUndo('Line-up filled from the team', () =>
+              editSquad(fillFromTeam),
+            ),
     /** Undefined when the team has no earlier line-up. */
     copy:
       isViewer || !previous
         ? undefined
-        : () => editWithUndo(`Copied the line-up against ${previous.opponent}`, copyPrevious),
+        : () =>
+            editWithUndo(
+              `Copied the line-up against ${previous.opponent}`,
+              copyPrevious,
+            ),
   };
 }
 

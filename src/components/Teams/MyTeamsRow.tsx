@@ -16,7 +16,9 @@ export function MyTeamsRow() {
 
   function toggleTeam(teamId: string) {
     setMyTeamIds(
-      myTeamIds.includes(teamId) ? myTeamIds.filter(id => id !== teamId) : [...myTeamIds, teamId],
+      myTeamIds.includes(teamId)
+        ? myTeamIds.filter(id => id !== teamId)
+        : [...myTeamIds, teamId],
     );
   }
 
@@ -28,7 +30,12 @@ export function MyTeamsRow() {
         subtitle={myTeams.map(team => team.name).join(', ') || 'All teams'}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isFlush title="My teams" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isFlush
+        title="My teams"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
         <Text color="textSecondary" style={styles.explanation}>
           {teams.length > 0
             ? 'Home, Plans and reminders show the teams that you tick, and anything that has no team. With none ticked, they show all.'

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Player } from '../../domain/documents/types';
 import { parseRoster, type RosterLine } from '../../domain/team/parseRoster';
-import { findByName, MAX_PLAYER_COUNT, type PlayerFields } from '../../domain/team/roster';
+import {
+  findByName,
+  MAX_PLAYER_COUNT,
+  type PlayerFields,
+} from '../../domain/team/roster';
 import { formatCount } from '../../domain/text';
 import { Banner, Button, Sheet, TextField } from '../ui';
 import { RosterPreview } from './RosterPreview';
@@ -29,29 +33,47 @@ function getConfirmLabel(newCount: number, updateCount: number): string {
 }
 
 /** Takes a pasted list, then shows how it was read. The text stays until it has been added. */
-export function PasteRosterSheet({ isOpen, players, onConfirm, onClose }: PasteRosterSheetProps) {
+export function PasteRosterSheet({
+  isOpen,
+  players,
+  onConfirm,
+  onClose,
+}: PasteRosterSheetProps) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const [preview, setPreview] = useState<Preview>();
   const [isConfirmed, setIsConfirmed] = useState(false);
-  const additions = preview?.includedLines.flatMap(line => line.player ?? []) ?? [];
-  const newCount = additions.filter(({ name }) => !findByName(players, name)).length;
+  const additions =
+    preview?.includedLines.flatMap(line => line.player ?? []) ?? [];
+  const newCount = additions.filter(
+    ({ name }) => !findByName(players, name),
+  ).length;
   const surplusCount = players.length + newCount - MAX_PLAYER_COUNT;
 
   function showPreview() {
     const { lines, error: parseError } = parseRoster(text);
     if (!lines.some(line => line.player)) {
-      setError(parseError ?? 'No names found. Put each player on a line of their own.');
+      setError(
+        parseError ?? 'No names found. Put each player on a line of their own.',
+      );
       return;
     }
     setError(undefined);
-    setPreview({ lines, includedLines: lines.filter(line => line.player && !line.isHeading) });
-  }
-
-  function toggleLine({ lines, includedLines }: Preview, toggledLine: RosterLine) {
     setPreview({
       lines,
-      includedLines: lines.filter(line => includedLines.includes(line) !== (line === toggledLine)),
+      includedLines: lines.filter(line => line.player && !line.isHeading),
+    });
+  }
+
+  function toggleLine(
+    { lines, includedLines }: Preview,
+    toggledLine: RosterLine,
+  ) {
+    setPreview({
+      lines,
+      includedLines: lines.filter(
+        line => includedLines.includes(line) !== (line === toggledLine),
+      ),
     });
   }
 
@@ -78,7 +100,11 @@ export function PasteRosterSheet({ isOpen, players, onConfirm, onClose }: PasteR
         isDisabled={additions.length === 0 || surplusCount > 0}
         onPress={() => setIsConfirmed(true)}
       />
-      <Button variant="secondary" label="Edit the list" onPress={() => setPreview(undefined)} />
+      <Button
+        variant="secondary"
+        label="Edit the list"
+        onPress={() => setPreview(undefined)}
+      />
     </>
   );
   return (
@@ -86,16 +112,28 @@ export function PasteRosterSheet({ isOpen, players, onConfirm, onClose }: PasteR
       title={preview ? 'Check the players' : 'Paste a list'}
       isOpen={isOpen && !isConfirmed}
       onClose={handleClose}
-      footer={preview ? previewFooter : <Button label="Preview" onPress={showPreview} />}
+      footer={
+        preview ? (
+          previewFooter
+        ) : (
+          <Button label="Preview" onPress={showPreview} />
+        )
+      }
     >
       {preview ? (
-        <RosterPreview {...preview} players={players} onToggle={line => toggleLine(preview, line)} />
+        <RosterPreview
+          {...preview}
+          players={players}
+          onToggle={line => toggleLine(preview, line)}
+        />
       ) : (
         <TextField
           multiline
           label="Player list"
           hint="From a spreadsheet or a message, one player a line. Numbers and positions are optional."
-          placeholder={'1 Jonas Adler GK\nEmil Lund 2\nTiago Costa, 3, Left back'}
+          placeholder={
+            '1 Jonas Adler GK\nEmil Lund 2\nTiago Costa, 3, Left back'
+          }
           error={error}
           autoCorrect={false}
           value={text}

@@ -2,7 +2,10 @@ import type { PlayerFields } from '../../domain/team/roster';
 import { ListRow, type ListRowProps } from '../ui';
 import { ShirtNumber } from './ShirtNumber';
 
-interface PlayerRowProps extends Pick<ListRowProps, 'value' | 'trailing' | 'onPress'> {
+interface PlayerRowProps extends Pick<
+  ListRowProps,
+  'value' | 'trailing' | 'onPress'
+> {
   player: PlayerFields;
   isMuted?: boolean;
 }

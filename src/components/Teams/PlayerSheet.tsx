@@ -59,9 +59,17 @@ export function PlayerSheet({
       onClose={handleClose}
       footer={
         <>
-          <Button label={player ? 'Done' : 'Add to team'} isDisabled={!!outcome} onPress={submit} />
+          <Button
+            label={player ? 'Done' : 'Add to team'}
+            isDisabled={!!outcome}
+            onPress={submit}
+          />
           {onRemove && (
-            <Button variant="secondary" label="Remove from team" onPress={() => setOutcome('removed')} />
+            <Button
+              variant="secondary"
+              label="Remove from team"
+              onPress={() => setOutcome('removed')}
+            />
           )}
         </>
       }
@@ -78,7 +86,12 @@ export function PlayerSheet({
       />
       <View style={styles.row}>
         <View style={styles.number}>
-          <FormTextField control={control} name="number" label="Number" inputMode="numeric" />
+          <FormTextField
+            control={control}
+            name="number"
+            label="Number"
+            inputMode="numeric"
+          />
         </View>
         <Column isFlexible>
           <FormTextField

@@ -16,13 +16,21 @@ interface PreviewRowProps {
 
 function PreviewRow({ line, isIncluded, isUpdate, onToggle }: PreviewRowProps) {
   const { player, lineNumber } = line;
-  const title = player && (isIncluded || !line.isHeading) ? player.name : line.text;
-  const detail = [player?.position, isUpdate && 'Already on the team'].filter(Boolean).join(' · ');
+  const title =
+    player && (isIncluded || !line.isHeading) ? player.name : line.text;
+  const detail = [player?.position, isUpdate && 'Already on the team']
+    .filter(Boolean)
+    .join(' · ');
   const isOverruled = line.isHeading && isIncluded;
-  const issue = line.issue && !isOverruled ? `Line ${lineNumber}: ${line.issue}` : '';
+  const issue =
+    line.issue && !isOverruled ? `Line ${lineNumber}: ${line.issue}` : '';
   const texts = (
     <Column isFlexible gap="xs">
-      <Text variant="subheading" numberOfLines={2} color={isIncluded ? 'text' : 'textSecondary'}>
+      <Text
+        variant="subheading"
+        numberOfLines={2}
+        color={isIncluded ? 'text' : 'textSecondary'}
+      >
         {title}
       </Text>
       {detail !== '' && (
@@ -31,7 +39,10 @@ function PreviewRow({ line, isIncluded, isUpdate, onToggle }: PreviewRowProps) {
         </Text>
       )}
       {issue !== '' && (
-        <Text variant="caption" color={player || line.isHeading ? 'warning' : 'danger'}>
+        <Text
+          variant="caption"
+          color={player || line.isHeading ? 'warning' : 'danger'}
+        >
           {issue}
         </Text>
       )}
@@ -41,7 +52,10 @@ function PreviewRow({ line, isIncluded, isUpdate, onToggle }: PreviewRowProps) {
     return (
       <Row gap="md" style={styles.row}>
         {texts}
-        <Icon icon={CircleAlert} color={line.isHeading ? 'warning' : 'danger'} />
+        <Icon
+          icon={CircleAlert}
+          color={line.isHeading ? 'warning' : 'danger'}
+        />
       </Row>
     );
   }
@@ -49,11 +63,15 @@ function PreviewRow({ line, isIncluded, isUpdate, onToggle }: PreviewRowProps) {
     <Touchable
       role="checkbox"
       aria-checked={isIncluded}
-      label={[player.number, title, detail, issue].filter(part => part || part === 0).join(', ')}
+      label={[player.number, title, detail, issue]
+        .filter(part => part || part === 0)
+        .join(', ')}
       onPress={onToggle}
     >
       <Row gap="md" style={styles.row}>
-        {(isIncluded || !line.isHeading) && <ShirtNumber player={player} isMuted={!isIncluded} />}
+        {(isIncluded || !line.isHeading) && (
+          <ShirtNumber player={player} isMuted={!isIncluded} />
+        )}
         {texts}
         <CheckMark isChecked={isIncluded} />
       </Row>
@@ -70,8 +88,16 @@ interface RosterPreviewProps {
 }
 
 /** How each pasted line was read. Lines that need a look come first. */
-export function RosterPreview({ lines, includedLines, players, onToggle }: RosterPreviewProps) {
-  const orderedLines = [...lines.filter(line => line.issue), ...lines.filter(line => !line.issue)];
+export function RosterPreview({
+  lines,
+  includedLines,
+  players,
+  onToggle,
+}: RosterPreviewProps) {
+  const orderedLines = [
+    ...lines.filter(line => line.issue),
+    ...lines.filter(line => !line.issue),
+  ];
   return (
     <ListCard>
       {orderedLines.map(line => (
@@ -88,5 +114,9 @@ export function RosterPreview({ lines, includedLines, players, onToggle }: Roste
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: {
+    minHeight: 54,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -24,7 +24,11 @@ interface RosterSectionProps {
   onChange: (edit: (players: Player[]) => Player[]) => void;
 }
 
-export function RosterSection({ players, isReadOnly, onChange }: RosterSectionProps) {
+export function RosterSection({
+  players,
+  isReadOnly,
+  onChange,
+}: RosterSectionProps) {
   const guardEdit = useEditGuard();
   const [openSheet, setOpenSheet] = useState<'add' | 'paste'>();
   const [editedPlayer, setEditedPlayer] = useState<Player>();
@@ -36,12 +40,17 @@ export function RosterSection({ players, isReadOnly, onChange }: RosterSectionPr
     if (players.length < MAX_PLAYER_COUNT) {
       setOpenSheet('add');
     } else {
-      showFlash({ type: 'danger', message: `A team can have up to ${MAX_PLAYER_COUNT} players.` });
+      showFlash({
+        type: 'danger',
+        message: `A team can have up to ${MAX_PLAYER_COUNT} players.`,
+      });
     }
   }
 
   function updatePlayer({ id }: Player, fields: PlayerFields) {
-    onChange(current => current.map(player => (player.id === id ? { id, ...fields } : player)));
+    onChange(current =>
+      current.map(player => (player.id === id ? { id, ...fields } : player)),
+    );
   }
 
   return (
@@ -78,12 +87,21 @@ export function RosterSection({ players, isReadOnly, onChange }: RosterSectionPr
             <PlayerRow
               key={player.id}
               player={player}
-              onPress={isReadOnly ? undefined : () => guardEdit(() => setEditedPlayer(player))}
+              onPress={
+                isReadOnly
+                  ? undefined
+                  : () => guardEdit(() => setEditedPlayer(player))
+              }
             />
           ))}
         </ListCard>
       )}
-      <PasteRosterSheet isOpen={openSheet === 'paste'} players={players} onConfirm={addPlayers} onClose={closeSheet} />
+      <PasteRosterSheet
+        isOpen={openSheet === 'paste'}
+        players={players}
+        onConfirm={addPlayers}
+        onClose={closeSheet}
+      />
       <PlayerSheet
         isOpen={openSheet === 'add'}
         players={players}
@@ -96,7 +114,11 @@ export function RosterSection({ players, isReadOnly, onChange }: RosterSectionPr
           player={editedPlayer}
           players={players}
           onSubmit={fields => updatePlayer(editedPlayer, fields)}
-          onRemove={() => onChange(current => current.filter(({ id }) => id !== editedPlayer.id))}
+          onRemove={() =>
+            onChange(current =>
+              current.filter(({ id }) => id !== editedPlayer.id),
+            )
+          }
           onClose={() => setEditedPlayer(undefined)}
         />
       )}

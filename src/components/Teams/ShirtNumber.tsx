@@ -18,7 +18,11 @@ export function ShirtNumber({ player, isMuted }: ShirtNumberProps) {
   return (
     <View
       aria-hidden
-      style={[styles.shirt, isGoalkeeper && styles.goalkeeper, isMuted && styles.muted]}
+      style={[
+        styles.shirt,
+        isGoalkeeper && styles.goalkeeper,
+        isMuted && styles.muted,
+      ]}
     >
       <Text
         variant="subheading"

@@ -1,11 +1,11 @@
 import type { DocumentContent } from '../../domain/documents/types';
 import { getDefaultTeamSize } from '../../domain/formations/formations';
-import { SPORT_LABELS } from '../../domain/sports';
+import { SPORT_LABELS, SPORTS } from '../../domain/sports';
 import { getSurfaceKind } from '../../domain/surfaces/geometry';
 import { MAX_TEAM_SIZE } from '../../domain/team/roster';
 import { formatTeamSize } from '../../domain/team/teamText';
-import { Badge, Card, Row, Stepper, Text, TextField } from '../ui';
-import { SportField } from './SportField';
+import { SportChoices } from '../BoardEditor/SurfaceChoices';
+import { Badge, Card, Field, Row, Stepper, Text, TextField } from '../ui';
 
 type TeamDetails = Pick<DocumentContent<'team'>, 'name' | 'sport' | 'size'>;
 
@@ -16,7 +16,12 @@ interface TeamDetailsCardProps {
   onChange: (changes: Partial<TeamDetails>) => void;
 }
 
-export function TeamDetailsCard({ team, nameError, isReadOnly, onChange }: TeamDetailsCardProps) {
+export function TeamDetailsCard({
+  team,
+  nameError,
+  isReadOnly,
+  onChange,
+}: TeamDetailsCardProps) {
   if (isReadOnly) {
     return (
       <Card>
@@ -39,10 +44,16 @@ export function TeamDetailsCard({ team, nameError, isReadOnly, onChange }: TeamD
         value={team.name}
         onChangeText={name => onChange({ name })}
       />
-      <SportField
-        value={team.sport}
-        onChange={sport => onChange({ sport, size: getDefaultTeamSize(getSurfaceKind(sport)) })}
-      />
+      <Field label="Sport">
+        <SportChoices
+          sports={SPORTS}
+          value={team.sport}
+          onChange={sport =>
+            sport !== team.sport &&
+            onChange({ sport, size: getDefaultTeamSize(getSurfaceKind(sport)) })
+          }
+        />
+      </Field>
       <Stepper
         label="Players a side"
         min={1}

@@ -10,9 +10,10 @@ import {
   type Viewport,
 } from '../surfaces/viewport';
 import { getMatchTitle } from './matchDayEdits';
+import { isPositionToken } from './matchFormat';
 import {
-  isPositionToken,
   listMembers,
+  readSquad,
   type MatchDay,
   type Member,
   type Squad,
@@ -59,9 +60,9 @@ export function createLineUpViewport(
   width: number,
 ): Viewport {
   const geometry = getSurfaceGeometry(matchDay.sport, matchDay.surface);
-  const { items } = matchDay.formationFrame;
+  const items = listLineUpItems(matchDay, readSquad(matchDay, []));
   const view = getViewBounds(geometry);
-  const content = items.length > 0 ? measureItemBounds(geometry, items) : view;
+  const content = measureItemBounds(geometry, items);
   const tokenRadius = width * TOKEN_RADIUS_RATIO;
   const padding = tokenRadius * PADDING_TOKEN_RADII;
   const contentLength = content.maxX - content.minX;

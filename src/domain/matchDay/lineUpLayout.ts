@@ -48,10 +48,16 @@ export function layOutLineUp(
   const origin = isWide
     ? { x: boardWidth + 2 * SECTION_GAP, y: 0 }
     : { x: 0, y: viewport.height + SECTION_GAP };
-  const bench = { ...origin, width: width - origin.x, headingHeight: 12 + 22 * fontScale };
+  const bench = {
+    ...origin,
+    width: width - origin.x,
+    headingHeight: 12 + 22 * fontScale,
+  };
   const columnCount = Math.max(
     1,
-    Math.floor((bench.width + BENCH_GAP) / (MIN_SEAT_WIDTH * fontScale + BENCH_GAP)),
+    Math.floor(
+      (bench.width + BENCH_GAP) / (MIN_SEAT_WIDTH * fontScale + BENCH_GAP),
+    ),
   );
   const seatSize = {
     width: (bench.width + BENCH_GAP) / columnCount - BENCH_GAP,
@@ -65,7 +71,10 @@ export function layOutLineUp(
       kind: 'seat',
       index,
       x: bench.x + getSeatOffset(index % columnCount, seatSize.width),
-      y: bench.y + bench.headingHeight + getSeatOffset(Math.floor(index / columnCount), seatSize.height),
+      y:
+        bench.y +
+        bench.headingHeight +
+        getSeatOffset(Math.floor(index / columnCount), seatSize.height),
     }),
   );
   return {
@@ -78,12 +87,18 @@ export function layOutLineUp(
       ...projectPoint(viewport, token),
     })),
     seatSpots,
-    height: Math.max(viewport.height, ...seatSpots.map(({ y }) => y + seatSize.height / 2)),
+    height: Math.max(
+      viewport.height,
+      ...seatSpots.map(({ y }) => y + seatSize.height / 2),
+    ),
   };
 }
 
 /** The spot nearest to `point`, within `DROP_RADIUS`. */
-export function findDropSpot(spots: readonly Spot[], point: Point): Spot | undefined {
+export function findDropSpot(
+  spots: readonly Spot[],
+  point: Point,
+): Spot | undefined {
   'worklet';
   let nearest: Spot | undefined;
   let nearestDistance = DROP_RADIUS;
@@ -97,15 +112,22 @@ export function findDropSpot(spots: readonly Spot[], point: Point): Spot | undef
   return nearest;
 }
 
-export function getMemberAt(squad: Squad, { kind, index }: Spot): Member | undefined {
-  return kind === 'position' ? squad.positions[index]?.member : squad.subs[index];
+export function getMemberAt(
+  squad: Squad,
+  { kind, index }: Spot,
+): Member | undefined {
+  return kind === 'position'
+    ? squad.positions[index]?.member
+    : squad.subs[index];
 }
 
 /** Swaps the players at `from` and `to`. Onto an empty spot it is a move, and between two seats nothing. */
 export function dropMember(squad: Squad, from: Spot, to: Spot): Squad {
   const member = getMemberAt(squad, from);
   const getTokenId = (spot: Spot) =>
-    spot.kind === 'position' ? squad.positions[spot.index]?.token.id : undefined;
+    spot.kind === 'position'
+      ? squad.positions[spot.index]?.token.id
+      : undefined;
   const [fromTokenId, toTokenId] = [getTokenId(from), getTokenId(to)];
   if (member && toTokenId) {
     return moveToPosition(squad, member, toTokenId);
@@ -114,5 +136,7 @@ export function dropMember(squad: Squad, from: Spot, to: Spot): Squad {
     return squad;
   }
   const sub = getMemberAt(squad, to);
-  return sub ? moveToPosition(squad, sub, fromTokenId) : moveToGroup(squad, member, 'subs');
+  return sub
+    ? moveToPosition(squad, sub, fromTokenId)
+    : moveToGroup(squad, member, 'subs');
 }

@@ -1,17 +1,15 @@
 import { createEmptyFrame } from '../board/frameEdits';
 import { resolveBoard } from '../board/resolveBoard';
 import type { Board, Frame, Player, Surface, Team } from '../documents/types';
-import {
-  buildFormationSlots,
-  getDefaultTeamSize,
-  getFormations,
-} from '../formations/formations';
 import type { Formation } from '../formations/types';
-import { getSurfaceGeometry, getSurfaceKind } from '../surfaces/geometry';
 import { isSameName } from '../team/roster';
 import {
-  createPositionId,
   isPositionToken,
+  buildPositionTokens,
+  getMatchTeamSize,
+  listMatchFormations,
+} from './matchFormat';
+import {
   listMembers,
   listStarters,
   readSquad,
@@ -25,7 +23,10 @@ import { writeSquad } from './writeSquad';
 export const MAX_SET_PIECE_COUNT = 20;
 export const MAX_NOTES_LENGTH = 5000;
 
-const HOCKEY_VARIANTS_BY_TEAM_SIZE: Record<number, Surface['variant']> = { 5: 'rink', 6: 'ice' };
+const HOCKEY_VARIANTS_BY_TEAM_SIZE: Record<number, Surface['variant']> = {
+  5: 'rink',
+  6: 'ice',
+};
 
 export type MatchDetails = Pick<
   MatchDay,
@@ -43,16 +44,13 @@ export function getFormationBoard(matchDay: MatchDay): Board {
   return { sport, surface, frames: [formationFrame] };
 }
 
-export function getMatchTeamSize({
-  sport,
-  surface,
-  teamSize,
-}: Pick<MatchDay, 'sport' | 'surface' | 'teamSize'>): number {
-  return teamSize ?? getDefaultTeamSize(getSurfaceKind(sport, surface));
-}
-
 /** The details that choosing `team` settles. A hockey team's size tells its surface. */
-export function getTeamDetails({ id, name, sport, size }: Team): Omit<MatchDetails, 'opponent' | 'date'> {
+export function getTeamDetails({
+  id,
+  name,
+  sport,
+  size,
+}: Team): Omit<MatchDetails, 'opponent' | 'date'> {
   const variant = HOCKEY_VARIANTS_BY_TEAM_SIZE[size] ?? 'field';
   return {
     sport,
@@ -61,11 +59,6 @@ export function getTeamDetails({ id, name, sport, size }: Team): Omit<MatchDetai
     teamId: id,
     teamSize: size,
   };
-}
-
-export function listMatchFormations(details: MatchDetails) {
-  const kind = getSurfaceKind(details.sport, details.surface);
-  return getFormations(kind, getMatchTeamSize(details));
 }
 
 /** Gives each new position the holder of the nearest old one of its type, closest pairs first. */
@@ -105,12 +98,9 @@ export function setFormation<Stored extends MatchDay>(
   formation: Formation,
 ): Stored {
   const squad = readSquad(matchDay, players);
-  const geometry = getSurfaceGeometry(matchDay.sport, matchDay.surface);
   const positions = carryOverMembers(
     squad.positions,
-    buildFormationSlots(geometry, formation, 'playerA', 'teamSheet').map(
-      slot => ({ token: { ...slot, id: createPositionId(slot.label) } }),
-    ),
+    buildPositionTokens(matchDay, formation).map(token => ({ token })),
   );
   const benched = listStarters(squad).filter(
     starter => !positions.some(({ member }) => member === starter),
@@ -194,7 +184,16 @@ export function findPreviousMatchDay<Summary extends MatchSummary>(
 export function getLineUpFields(matchDay: MatchDay): Partial<MatchDay> {
   const { surface, teamSize, formationName, formationFrame } = matchDay;
   const { starters, subs, playerIdsByName, unavailablePlayerIds } = matchDay;
-  return { surface, teamSize, formationName, formationFrame, starters, subs, playerIdsByName, unavailablePlayerIds };
+  return {
+    surface,
+    teamSize,
+    formationName,
+    formationFrame,
+    starters,
+    subs,
+    playerIdsByName,
+    unavailablePlayerIds,
+  };
 }
 
 /** Takes the formation and line-up of `previous`, without those who are unavailable for this match. */
@@ -203,7 +202,6 @@ export function copyLineUp<Stored extends MatchDay>(
   players: readonly Player[],
   previous: MatchDay,
 ): Stored {
-  
   let squad: Squad = { ...readSquad(previous, players), unavailable: [] };
   for (const absentee of readSquad(matchDay, players).unavailable) {
     // The previous match day may list a rostered player under an earlier name.
@@ -213,8 +211,5 @@ export function copyLineUp<Stored extends MatchDay>(
     );
     squad = moveToGroup(squad, listed ?? absentee, 'unavailable');
   }
-  return writeSquad(
-    { ...matchDay, ...getLineUpFields(previous) },
-    squad,
-  );
+  return writeSquad({ ...matchDay, ...getLineUpFields(previous) }, squad);
 }

@@ -1,5 +1,9 @@
 import type { BoardItem, MatchSetup } from '../documents/types';
-import { buildFormationSlots, getDefaultTeamSize, getFormations } from '../formations/formations';
+import {
+  buildFormationSlots,
+  getDefaultTeamSize,
+  getFormations,
+} from '../formations/formations';
 import type { Formation } from '../formations/types';
 import { getSurfaceGeometry, getSurfaceKind } from '../surfaces/geometry';
 
@@ -7,7 +11,11 @@ export type MatchFormat = Pick<MatchSetup, 'sport' | 'surface' | 'teamSize'>;
 
 const POSITION_ID_PREFIX = 'position-';
 
-export function getMatchTeamSize({ sport, surface, teamSize }: MatchFormat): number {
+export function getMatchTeamSize({
+  sport,
+  surface,
+  teamSize,
+}: MatchFormat): number {
   return teamSize ?? getDefaultTeamSize(getSurfaceKind(sport, surface));
 }
 
@@ -22,14 +30,18 @@ export function buildPositionTokens(
   formation: Formation = listMatchFormations(format)[0],
 ): BoardItem[] {
   const geometry = getSurfaceGeometry(format.sport, format.surface);
-  return buildFormationSlots(geometry, formation, 'playerA', 'teamSheet').map(slot => ({
-    ...slot,
-    id: POSITION_ID_PREFIX + slot.label,
-  }));
+  return buildFormationSlots(geometry, formation, 'playerA', 'teamSheet').map(
+    slot => ({
+      ...slot,
+      id: POSITION_ID_PREFIX + slot.label,
+    }),
+  );
 }
 
 export function getFormationLabel({ id, label }: BoardItem): string {
-  return id.startsWith(POSITION_ID_PREFIX) ? id.slice(POSITION_ID_PREFIX.length) : label;
+  return id.startsWith(POSITION_ID_PREFIX)
+    ? id.slice(POSITION_ID_PREFIX.length)
+    : label;
 }
 
 export function isPositionToken({ type }: BoardItem): boolean {

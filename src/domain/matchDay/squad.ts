@@ -1,5 +1,10 @@
 import type { BoardItem, DocumentContent, Player } from '../documents/types';
 import { findByName, sortPlayers } from '../team/roster';
+import {
+  buildPositionTokens,
+  getFormationLabel,
+  isPositionToken,
+} from './matchFormat';
 
 export type MatchDay = DocumentContent<'matchSetup'>;
 
@@ -20,26 +25,12 @@ export interface Squad {
   unavailable: Member[];
 }
 
-const POSITION_ID_PREFIX = 'position-';
-
-/** The token's id keeps the formation's own label, since `label` shows the shirt number. */
-export function createPositionId(formationLabel: string): string {
-  return POSITION_ID_PREFIX + formationLabel;
-}
-
-export function getFormationLabel({ id, label }: BoardItem): string {
-  return id.startsWith(POSITION_ID_PREFIX)
-    ? id.slice(POSITION_ID_PREFIX.length)
-    : label;
-}
-
-export function isPositionToken({ type }: BoardItem): boolean {
-  return type === 'playerA' || type === 'goalkeeper';
-}
-
 /** "Position 9: Kenji Sato", for a screen reader. */
 export function describePosition({ token, member }: Position): string {
-  const name = token.type === 'goalkeeper' ? 'Goalkeeper' : `Position ${getFormationLabel(token)}`;
+  const name =
+    token.type === 'goalkeeper'
+      ? 'Goalkeeper'
+      : `Position ${getFormationLabel(token)}`;
   return `${name}: ${member?.name ?? 'vacant'}`;
 }
 
@@ -82,9 +73,13 @@ export function readSquad(
     return [member];
   };
 
-  const namedPositions = matchDay.formationFrame.items
-    .filter(isPositionToken)
-    .map(token => ({ token, member: claimName(token.playerName)[0] }));
+  const storedTokens = matchDay.formationFrame.items.filter(isPositionToken);
+  const tokens =
+    storedTokens.length > 0 ? storedTokens : buildPositionTokens(matchDay);
+  const namedPositions = tokens.map(token => ({
+    token,
+    member: claimName(token.playerName)[0],
+  }));
   const unplacedStarters = matchDay.starters.flatMap(claimName);
   const positions = namedPositions.map(({ token, member }) => ({
     token,

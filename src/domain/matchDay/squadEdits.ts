@@ -1,11 +1,7 @@
 import { getPlayingLine, type PlayingLine } from '../team/positions';
 import { isSameName } from '../team/roster';
-import {
-  getFormationLabel,
-  type Member,
-  type Position,
-  type Squad,
-} from './squad';
+import { getFormationLabel } from './matchFormat';
+import { type Member, type Position, type Squad } from './squad';
 
 /** Leaves room under the server's limit of 40 for the starters that a smaller formation benches. */
 export const MAX_SUB_COUNT = 25;

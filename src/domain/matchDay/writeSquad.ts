@@ -1,8 +1,7 @@
 import type { BoardItem } from '../documents/types';
 import { getInitials } from '../text';
+import { getFormationLabel, isPositionToken } from './matchFormat';
 import {
-  getFormationLabel,
-  isPositionToken,
   listMembers,
   listStarters,
   type MatchDay,

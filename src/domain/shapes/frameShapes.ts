@@ -96,7 +96,10 @@ export function buildGridCaptionShapes(
 export function buildItemShapes(
   viewport: Viewport,
   items: readonly BoardItem[],
-  paletteName: PaletteName = 'screen', isDrawn: (item: BoardItem) => boolean = () => true): Shape[] { return sortItemsByLayer(items.filter(isDrawn)).flatMap(item => {
+  paletteName: PaletteName = 'screen',
+  isDrawn: (item: BoardItem) => boolean = () => true,
+): Shape[] {
+  return sortItemsByLayer(items.filter(isDrawn)).flatMap(item => {
     if (item.type === 'zone') {
       return buildZoneShapes(item, viewport, paletteName);
     }

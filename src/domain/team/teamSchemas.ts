@@ -25,7 +25,9 @@ export function createTeamNameSchema(otherTeams: readonly { name: string }[]) {
 }
 
 /** Line-ups list players by name, so it differs from those of `otherPlayers`. */
-export function createPlayerNameSchema(otherPlayers: readonly { name: string }[]) {
+export function createPlayerNameSchema(
+  otherPlayers: readonly { name: string }[],
+) {
   return createTitleSchema('Enter the player’s name.').test(
     'unique',
     'Another player has this name. Add an initial to tell them apart.',
@@ -39,7 +41,10 @@ export function createPlayerSchema(otherPlayers: readonly Player[]) {
     number: string()
       .defined()
       .transform(text => text.replace('#', '').trim())
-      .matches(/^\d{0,3}$/, `Use a whole number from 0 to ${MAX_SHIRT_NUMBER}.`),
+      .matches(
+        /^\d{0,3}$/,
+        `Use a whole number from 0 to ${MAX_SHIRT_NUMBER}.`,
+      ),
     position: string()
       .defined()
       .transform(collapseWhitespace)

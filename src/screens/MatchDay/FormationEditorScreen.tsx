@@ -1,17 +1,40 @@
 import { SingleFrameEditor } from '../../components/BoardEditor/SingleFrameEditor';
 import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import type { Tool } from '../../domain/boardInput/tools';
-import { getMatchTitle, setFormationFrame } from '../../domain/matchDay/matchDayEdits';
+import {
+  getMatchTitle,
+  setFormationFrame,
+} from '../../domain/matchDay/matchDayEdits';
 import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigators/routeParameters';
 
 /** The team's own players come from the formation, so no tool adds one. */
-const TOOLS: Tool[] = ['move', 'run', 'pass', 'playerB', 'ball', 'zone', 'text'];
+const TOOLS: Tool[] = [
+  'move',
+  'run',
+  'pass',
+  'playerB',
+  'ball',
+  'zone',
+  'text',
+];
 
-export function FormationEditorScreen({ navigation, route }: ScreenProps<'FormationEditor'>) {
-  const { document, status, save } = useDraft('matchSetup', route.params.matchSetupId);
+export function FormationEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'FormationEditor'>) {
+  const { document, status, save } = useDraft(
+    'matchSetup',
+    route.params.matchSetupId,
+  );
   if (!document || status === 'deleted') {
-    return <UnavailableDocument title="Match day" status={status} document={document} />;
+    return (
+      <UnavailableDocument
+        title="Match day"
+        status={status}
+        document={document}
+      />
+    );
   }
   return (
     <SingleFrameEditor
@@ -22,7 +45,9 @@ export function FormationEditorScreen({ navigation, route }: ScreenProps<'Format
       tools={TOOLS}
       canChangeSurface={false}
       hasFormations={false}
-      onChange={({ frame }) => save(current => setFormationFrame(current, frame))}
+      onChange={({ frame }) =>
+        save(current => setFormationFrame(current, frame))
+      }
       onDone={navigation.goBack}
     />
   );

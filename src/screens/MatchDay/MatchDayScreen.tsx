@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { MatchDayView } from '../../components/MatchDay/MatchDayView';
 import { MatchDetailsForm } from '../../components/MatchDay/MatchDetailsForm';
 import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
-import { createMatchDay, getTeamDetails, type MatchDetails } from '../../domain/matchDay/matchDayEdits';
+import {
+  createMatchDay,
+  getTeamDetails,
+  type MatchDetails,
+} from '../../domain/matchDay/matchDayEdits';
 import { findTeam } from '../../domain/team/teamFilter';
 import { useActiveSport } from '../../hooks/useActiveSport';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
@@ -14,7 +18,10 @@ import { useTeamFilter, useTeams } from '../../hooks/useTeams';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigators/routeParameters';
 
-function NewMatchDay({ navigation, route: { params } }: ScreenProps<'MatchDay'>) {
+function NewMatchDay({
+  navigation,
+  route: { params },
+}: ScreenProps<'MatchDay'>) {
   const { create } = useDocumentActions();
   const linkPlan = useLinkPlan(params?.eventId);
   const today = useToday();
@@ -44,7 +51,13 @@ function NewMatchDay({ navigation, route: { params } }: ScreenProps<'MatchDay'>)
     return matchDay !== undefined;
   }
 
-  return <MatchDetailsForm isNew details={initialDetails} onSubmit={createFromDetails} />;
+  return (
+    <MatchDetailsForm
+      isNew
+      details={initialDetails}
+      onSubmit={createFromDetails}
+    />
+  );
 }
 
 interface SavedMatchDayProps {
@@ -62,7 +75,13 @@ function SavedMatchDay({ matchSetupId, eventId }: SavedMatchDayProps) {
     }
   });
   if (!document || (status === 'deleted' && !isDirty)) {
-    return <UnavailableDocument title="Match day" status={status} document={document} />;
+    return (
+      <UnavailableDocument
+        title="Match day"
+        status={status}
+        document={document}
+      />
+    );
   }
   return <MatchDayView matchDay={document} draft={draft} eventId={eventId} />;
 }
@@ -70,7 +89,11 @@ function SavedMatchDay({ matchSetupId, eventId }: SavedMatchDayProps) {
 export function MatchDayScreen(props: ScreenProps<'MatchDay'>) {
   const { matchSetupId, eventId } = props.route.params ?? {};
   return matchSetupId ? (
-    <SavedMatchDay key={matchSetupId} matchSetupId={matchSetupId} eventId={eventId} />
+    <SavedMatchDay
+      key={matchSetupId}
+      matchSetupId={matchSetupId}
+      eventId={eventId}
+    />
   ) : (
     <NewMatchDay {...props} />
   );

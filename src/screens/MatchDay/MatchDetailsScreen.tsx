@@ -8,9 +8,18 @@ import type { ScreenProps } from '../../navigators/routeParameters';
 
 export function MatchDetailsScreen({ route }: ScreenProps<'MatchDetails'>) {
   const teams = useTeams();
-  const { document, status, save } = useDraft('matchSetup', route.params.matchSetupId);
+  const { document, status, save } = useDraft(
+    'matchSetup',
+    route.params.matchSetupId,
+  );
   if (!document || status === 'deleted') {
-    return <UnavailableDocument title="Match day" status={status} document={document} />;
+    return (
+      <UnavailableDocument
+        title="Match day"
+        status={status}
+        document={document}
+      />
+    );
   }
   const { sport, surface, opponent, date, team, teamId, teamSize } = document;
   return (

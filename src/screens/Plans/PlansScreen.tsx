@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
+import { MatchDayList } from '../../components/MatchDay/MatchDayList';
 import { NoteList } from '../../components/Notes/NoteList';
 import { SessionList } from '../../components/Session/SessionList';
 import {
@@ -46,6 +47,7 @@ export function PlansScreen({
         />
       </TabHeader>
       {section === 'sessions' && <SessionList query={query} />}
+      {section === 'matchDays' && <MatchDayList query={query} />}
       {section === 'notes' && <NoteList query={query} />}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { ValidationError } from 'yup';
-import { ListSkeleton } from '../../components/skeletons/ListSkeleton';
+
 import { ConflictBanner } from '../../components/Sync/ConflictBanner';
+import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import { RosterSection } from '../../components/Teams/RosterSection';
 import { TeamDetailsCard } from '../../components/Teams/TeamDetailsCard';
 import {
@@ -10,7 +11,6 @@ import {
   Button,
   Columns,
   IconButton,
-  MissingDocument,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -29,12 +29,15 @@ import { useTeams } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigators/routeParameters';
 import { showFlash } from '../../services/flashMessage';
 
-export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'>) {
+export function TeamEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'TeamEditor'>) {
   const [sport] = useActiveSport();
   const teams = useTeams();
   const { isViewer, canEdit } = useClubAccess();
   const guardEdit = useEditGuard();
-  const { remove, restore } = useDocumentActions();
+  const { remove } = useDocumentActions();
   const [nameError, setNameError] = useState<string>();
   const draft = useDraft('team', route.params?.teamId, {
     isLive: true,
@@ -51,7 +54,9 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
   function saveTeam({ id, name }: Team) {
     // A conflict copy and its original share a name, which must not block either from saving.
     const savedName = teams.find(other => other.id === id)?.name;
-    const schema = createTeamNameSchema(teams.filter(other => other.name !== savedName));
+    const schema = createTeamNameSchema(
+      teams.filter(other => other.name !== savedName),
+    );
     try {
       if (draft.save({ name: schema.validateSync(name) })) {
         showFlash({ message: 'Team saved' });
@@ -76,40 +81,40 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
     }
   }
 
-  if (draft.status === 'loading') {
-    return (
-      <Screen>
-        <ScreenHeader title="Team" />
-        <ScrollContent>
-          <ListSkeleton />
-        </ScrollContent>
-      </Screen>
-    );
-  }
   if (!team || (draft.status === 'deleted' && !draft.isDirty)) {
     return (
-      <MissingDocument
-        title="Team"
-        isDeleted={draft.status === 'deleted'}
-        onRestore={team && canEdit ? () => restore(team) : undefined}
-      />
+      <UnavailableDocument title="Team" status={draft.status} document={team} />
     );
   }
   const actions = (
     <>
       {!draft.isNew && (
-        <IconButton label="Delete team" icon={Trash} onPress={() => guardEdit(() => deleteTeam(team))} />
+        <IconButton
+          label="Delete team"
+          icon={Trash}
+          onPress={() => guardEdit(() => deleteTeam(team))}
+        />
       )}
-      <Button isCompact label="Save" onPress={() => guardEdit(() => saveTeam(team))} />
+      <Button
+        isCompact
+        label="Save"
+        onPress={() => guardEdit(() => saveTeam(team))}
+      />
     </>
   );
   return (
     <Screen>
-      <ScreenHeader title={draft.isNew ? 'New team' : 'Team'} actions={!isViewer && actions} />
+      <ScreenHeader
+        title={draft.isNew ? 'New team' : 'Team'}
+        actions={!isViewer && actions}
+      />
       <ScrollContent isFullWidth>
         <ConflictBanner document={team} />
         {draft.status === 'deleted' && (
-          <Banner tone="yellow" message="This team was deleted on another device. Saving brings it back." />
+          <Banner
+            tone="yellow"
+            message="This team was deleted on another device. Saving brings it back."
+          />
         )}
         <Columns
           first={
@@ -127,7 +132,9 @@ export function TeamEditorScreen({ navigation, route }: ScreenProps<'TeamEditor'
             <RosterSection
               players={team.players}
               isReadOnly={isViewer}
-              onChange={edit => draft.update(({ players }) => ({ players: edit(players) }))}
+              onChange={edit =>
+                draft.update(({ players }) => ({ players: edit(players) }))
+              }
             />
           }
         />

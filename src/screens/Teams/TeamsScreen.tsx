@@ -23,7 +23,8 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
   const [draft] = useResumableDrafts('team');
   const { isViewer } = useClubAccess();
   const guardEdit = useEditGuard();
-  const openTeam = (teamId: string) => navigation.navigate('TeamEditor', { teamId });
+  const openTeam = (teamId: string) =>
+    navigation.navigate('TeamEditor', { teamId });
   const addTeam = () => guardEdit(() => navigation.navigate('TeamEditor'));
 
   return (
@@ -46,15 +47,30 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
                 ? 'Teams that your staff add will appear here.'
                 : 'Add a team and its players once, and pick line-ups in a few taps.'
             }
-            action={isViewer ? undefined : { label: 'Add your first team', onPress: addTeam }}
+            action={
+              isViewer
+                ? undefined
+                : { label: 'Add your first team', onPress: addTeam }
+            }
           />
         ) : (
           <>
             <Column>
               {teams.map(team => (
-                <TeamCard key={team.id} team={team} onPress={() => openTeam(team.id)} />
+                <TeamCard
+                  key={team.id}
+                  team={team}
+                  onPress={() => openTeam(team.id)}
+                />
               ))}
-              {!isViewer && <Button variant="dashed" icon={Plus} label="New team" onPress={addTeam} />}
+              {!isViewer && (
+                <Button
+                  variant="dashed"
+                  icon={Plus}
+                  label="New team"
+                  onPress={addTeam}
+                />
+              )}
             </Column>
             <ListCard>
               <MyTeamsRow />
