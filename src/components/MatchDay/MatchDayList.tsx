@@ -51,16 +51,18 @@ export function MatchDayList({ query }: { query: string }) {
   ) : (
     <EmptyState
       icon={Trophy}
-      title="No match days yet"
+      title={
+        summaries.length > 0
+          ? 'No match days for your teams'
+          : 'No match days yet'
+      }
       message={
         isViewer
           ? 'Line-ups that your staff pick will appear here.'
           : 'Pick a formation and a line-up, then print the team sheet or share it.'
       }
       action={
-        isViewer
-          ? undefined
-          : { label: 'Plan your first match', onPress: planMatchDay }
+        isViewer ? undefined : { label: 'Plan a match', onPress: planMatchDay }
       }
     />
   );

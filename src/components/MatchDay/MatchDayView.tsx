@@ -11,7 +11,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { PlanScheduleRow } from '../Calendar/PlanScheduleRow';
-import { ConflictBanner } from '../Sync/ConflictBanner';
+import { ConflictBanner } from '../Sync/ConflictBadge';
 import {
   Columns,
   Screen,

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { ValidationError } from 'yup';
 
-import { ConflictBanner } from '../../components/Sync/ConflictBanner';
+import { ConflictBanner } from '../../components/Sync/ConflictBadge';
 import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import { RosterSection } from '../../components/Teams/RosterSection';
 import { TeamDetailsCard } from '../../components/Teams/TeamDetailsCard';

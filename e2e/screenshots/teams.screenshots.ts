@@ -1,0 +1,39 @@
+import { saveDemoDocuments } from '../support/demoClub';
+import { test } from './support/fixtures';
+
+const PASTED_LIST = `U15 squad 2027
+1 Jonas Adler GK
+Emil Lund 2
+Costa, Tiago, 3
+4 Chidi Okafor (CB)
+4 Anton Berg
+Emil Lund`;
+
+test('teams', async ({ page, device, coach, capture }) => {
+  const tapButton = (name: string | RegExp) =>
+    page.getByRole('button', { name }).last().tap();
+  await device.launchSignedIn(coach);
+  await device.openTab('Club');
+  await tapButton(/^Teams/);
+  await capture('teams-empty');
+
+  await saveDemoDocuments(coach, ['team']);
+  await page.getByText('U12 Girls').waitFor();
+  await capture('teams');
+
+  await tapButton(/^U15/);
+  await capture('team');
+  await tapButton(/^Emil Lund/);
+  await capture('team-player');
+  await tapButton('Close');
+  await tapButton('Back');
+
+  await tapButton('New team');
+  await tapButton('Save');
+  await capture('team-new');
+  await tapButton('Paste a list');
+  await capture('team-paste', ['light', 'small']);
+  await page.getByRole('textbox', { name: 'Player list' }).fill(PASTED_LIST);
+  await tapButton('Preview');
+  await capture('team-paste-preview');
+});
