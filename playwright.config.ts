@@ -18,6 +18,8 @@ export default defineConfig({
     viewport: PHONE.viewport,
     hasTouch: true,
     isMobile: true,
+    // A page that is loaded offline needs this to reach a loopback server later.
+    permissions: ['local-network-access'],
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

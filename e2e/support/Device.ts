@@ -11,6 +11,7 @@ async function fulfillFromNode(route: Route) {
 /** One installation of the app: a browser profile with a touch screen. */
 export class Device {
   readonly touch: Touch;
+  private isOffline = false;
 
   private constructor(
     readonly page: Page,
@@ -37,6 +38,9 @@ export class Device {
     const query = link ? `?${new URLSearchParams({ link })}` : '';
     await this.page.goto(`${this.previewUrl}/${query}`, { timeout: 90_000 });
     await this.page.waitForFunction(() => 'chalkline' in window);
+    if (this.isOffline) {
+      await this.reportNetworkState();
+    }
   }
 
   /** Launches the app, signs in on Welcome, and waits for the club's tabs. */
@@ -75,6 +79,18 @@ export class Device {
       await context.unroute(pattern);
     }
     await context.setOffline(isOffline);
+    this.isOffline = isOffline;
+    await this.reportNetworkState();
+  }
+
+  /** After a navigation, Chromium blocks requests but reports that it is online. */
+  private async reportNetworkState() {
+    await this.session.send('Network.overrideNetworkState', {
+      offline: this.isOffline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
   }
 
   async setDisplay({ viewport, insets }: Display) {
