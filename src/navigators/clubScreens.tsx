@@ -1,6 +1,8 @@
 import { BoardEditorScreen } from '../screens/BoardEditor/BoardEditorScreen';
 import { EventDetailsScreen } from '../screens/Calendar/EventDetailsScreen';
 import { EventEditorScreen } from '../screens/Calendar/EventEditorScreen';
+import { ClubSettingsScreen } from '../screens/Club/ClubSettingsScreen';
+import { InviteStaffScreen } from '../screens/Club/InviteStaffScreen';
 import { StaffScreen } from '../screens/Club/StaffScreen';
 import { ExerciseDetailsScreen } from '../screens/Exercise/ExerciseDetailsScreen';
 import { ExerciseFormScreen } from '../screens/Exercise/ExerciseFormScreen';
@@ -64,6 +66,8 @@ export const clubScreens = (
     <Stack.Screen name="Teams" component={TeamsScreen} />
     <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
     <Stack.Screen name="Staff" component={StaffScreen} />
+    <Stack.Screen name="InviteStaff" component={InviteStaffScreen} />
+    <Stack.Screen name="ClubSettings" component={ClubSettingsScreen} />
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
     <Stack.Screen name="ConflictReview" component={ConflictReviewScreen} />

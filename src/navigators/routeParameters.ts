@@ -59,6 +59,7 @@ export type RootParameters = {
   Teams: undefined;
   TeamEditor: { teamId?: string } | undefined;
   Staff: undefined;
+  InviteStaff: undefined;
   Subscription: undefined;
   ClubSettings: undefined;
 

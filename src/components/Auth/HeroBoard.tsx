@@ -6,16 +6,11 @@ import { buildTemplateExercise } from '../../domain/templates/buildTemplate';
 import { listTemplates } from '../../domain/templates/templates';
 import { LoopingBoard } from '../BoardPlayer/LoopingBoard';
 
-const HERO_TEMPLATE_IDS: string[] = ['football-overlap'];
-
 /** A play of `sport` that loops behind a heading while its screen is in front. */
 export function HeroBoard({ sport }: { sport: Sport }) {
   const isFocused = useIsFocused();
   const board = useMemo(() => {
-    const templates = listTemplates(sport);
-    const template =
-      templates.find(({ id }) => HERO_TEMPLATE_IDS.includes(id)) ??
-      templates[0];
+    const [template] = listTemplates(sport);
     return template && buildTemplateExercise(template);
   }, [sport]);
   return (

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { describeError } from '../../api/describeError';
 import {
   MIN_PASSWORD_LENGTH,
   passwordChangeSchema,
@@ -36,28 +35,24 @@ export function PasswordForm({
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 
-  function showWrongPassword(message: string) {
-    if (needsCurrentPassword) {
+  const wrongPasswordError =
+    error?.code === 'wrong_password' ? error : undefined;
+
+  useEffect(() => {
+    if (wrongPasswordError && needsCurrentPassword) {
+      const { message } = wrongPasswordError;
       setError('currentPassword', { message }, { shouldFocus: true });
-    } else {
+    } else if (wrongPasswordError) {
       setError('newPassword', { message: CODE_TOO_OLD_MESSAGE });
     }
-  }
+  }, [wrongPasswordError, needsCurrentPassword, setError]);
 
   const submitPassword = handleSubmit(({ currentPassword, newPassword }) =>
     run(async () => {
-      try {
-        await api.account.changePassword({
-          currentPassword: currentPassword || undefined,
-          newPassword,
-        });
-      } catch (thrownError) {
-        const { code, message } = describeError(thrownError);
-        if (code !== 'wrong_password') {
-          throw thrownError;
-        }
-        return showWrongPassword(message);
-      }
+      await api.account.changePassword({
+        currentPassword: currentPassword || undefined,
+        newPassword,
+      });
       await syncNow();
       showFlash({ message: 'Password saved' });
       onSaved();
@@ -89,7 +84,7 @@ export function PasswordForm({
         enterKeyHint="done"
         onSubmitEditing={() => submitPassword()}
       />
-      <RequestBanner error={error} />
+      {!wrongPasswordError && <RequestBanner error={error} />}
       <Button
         label="Save password"
         isLoading={isPending}

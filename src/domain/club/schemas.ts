@@ -30,3 +30,13 @@ export const inviteSchema = object({
   email: emailSchema,
   role: string().oneOf(INVITE_ROLES).required(),
 });
+
+export const DELETION_KEYWORD = 'DELETE';
+
+export const clubDeletionSchema = object({
+  keyword: string()
+    .trim()
+    .uppercase()
+    .defined()
+    .oneOf<string>([DELETION_KEYWORD], `Type ${DELETION_KEYWORD} to go on.`),
+});

@@ -2,6 +2,8 @@ import type { Membership, Role } from '../documents/types';
 
 export const INVITE_ROLES = ['editor', 'viewer'] as const;
 
+export type InviteRole = (typeof INVITE_ROLES)[number];
+
 export const ROLE_LABELS: Record<Role, string> = {
   admin: 'Admin',
   editor: 'Editor',
@@ -14,7 +16,8 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   viewer: 'Opens, runs and exports everything, but changes nothing.',
 };
 
-const ROLE_ORDER: Role[] = ['admin', 'editor', 'viewer'];
+/** From the most rights to the fewest. */
+export const ROLES: Role[] = ['admin', 'editor', 'viewer'];
 
 /** Returns the display name, or the address of someone who has not given one. */
 export function getMemberName(membership: Membership): string {
@@ -27,7 +30,7 @@ export function listMembers(memberships: readonly Membership[]): Membership[] {
     .filter(({ status }) => status === 'active')
     .sort(
       (first, second) =>
-        ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role) ||
+        ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
         getMemberName(first).localeCompare(getMemberName(second)),
     );
 }
@@ -47,7 +50,7 @@ export function listAdmins(memberships: readonly Membership[]): Membership[] {
 /** True when the club of `memberships` would have no admin without `userId`. */
 export function isSoleAdmin(
   memberships: readonly Membership[],
-  userId: string,
+  userId: string | undefined,
 ): boolean {
   const admins = listAdmins(memberships);
   return admins.length === 1 && admins[0]?.userId === userId;

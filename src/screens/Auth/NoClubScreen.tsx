@@ -1,34 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { CreateClubSheet } from '../../components/Club/CreateClubSheet';
 import { JoinClubSheet } from '../../components/Club/JoinClubSheet';
+import { SettingsButton } from '../../components/Settings/SettingsButton';
 import {
   Button,
   EmptyState,
-  IconButton,
   Screen,
   ScrollContent,
   TabHeader,
 } from '../../components/ui';
 
 export function NoClubScreen() {
-  const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'create' | 'join'>();
   const closeSheet = () => setOpenSheet(undefined);
   return (
     <Screen>
-      <TabHeader
-        title="Chalkline"
-        actions={
-          <IconButton
-            label="Settings"
-            icon={Settings}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-      />
+      <TabHeader title="Chalkline" actions={<SettingsButton />} />
       <ScrollContent>
         <EmptyState
           icon={Users}
