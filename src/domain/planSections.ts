@@ -1,3 +1,4 @@
+import { sortByKey } from './sorting';
 import type { DateKey } from './time';
 
 export interface PlanSections<Plan> {
@@ -7,15 +8,11 @@ export interface PlanSections<Plan> {
   past: Plan[];
 }
 
-function compareDates(first: { date: DateKey }, second: { date: DateKey }) {
-  return Number(first.date > second.date) - Number(first.date < second.date);
-}
-
 export function splitPlansByDate<Plan extends { date: DateKey }>(
   plans: readonly Plan[],
   today: DateKey,
 ): PlanSections<Plan> {
-  const sorted = [...plans].sort(compareDates);
+  const sorted = sortByKey(plans, plan => plan.date);
   return {
     upcoming: sorted.filter(plan => plan.date >= today),
     past: sorted.filter(plan => plan.date < today).reverse(),

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useRunResume } from '../components/RunSession/useRunResume';
 import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
 import { ClubScreen } from '../screens/Club/ClubScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -10,6 +11,7 @@ import { renderTabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParameters>();
 
 export function TabNavigator() {
+  useRunResume();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

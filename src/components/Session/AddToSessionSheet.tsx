@@ -11,12 +11,7 @@ import {
   SESSION_FULL_MESSAGE,
 } from '../../domain/session/entries';
 import { formatSessionTotals } from '../../domain/session/entryText';
-import { searchSessions } from '../../domain/session/searchSessions';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
-import {
-  useDocumentSummaries,
-  useDocumentSummaryMap,
-} from '../../hooks/useDocumentSummaries';
 import { useLocale } from '../../hooks/useLocale';
 import { useSessionResolver } from '../../hooks/useResolvedSession';
 import { useToday } from '../../hooks/useToday';
@@ -24,6 +19,7 @@ import { showFlash } from '../../services/flashMessage';
 import { spacing } from '../../theme';
 import { DateTile } from '../Plans/DateTile';
 import { Button, Icon, ListRow, SearchField, Sheet, Text } from '../ui';
+import { useSessionSearch } from './useSessionSearch';
 
 interface SessionChoicesProps {
   exerciseId: string;
@@ -33,15 +29,13 @@ interface SessionChoicesProps {
 function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
   const today = useToday();
   const { formatDate } = useLocale();
-  const allSessions = useDocumentSummaries('session');
-  const exercises = useDocumentSummaryMap('exercise');
   const resolve = useSessionResolver();
   const [query, setQuery] = useState('');
+  const matches = useSessionSearch(query);
   const sessions = useMemo(() => {
-    const matches = searchSessions(allSessions, query, exercises);
     const { upcoming, past } = splitPlansByDate(matches, today);
     return [...upcoming, ...past];
-  }, [allSessions, query, exercises, today]);
+  }, [matches, today]);
 
   function renderSession(session: TrainingSession) {
     const isFull = countFreeEntries(session) === 0;
@@ -83,7 +77,7 @@ function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="textSecondary" align="center" style={styles.empty}>
-            {allSessions.length === 0
+            {query === ''
               ? 'No sessions yet. Start one with this exercise.'
               : 'No sessions match your search.'}
           </Text>

@@ -3,13 +3,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
-import { searchSessions } from '../../domain/session/searchSessions';
 import { getTeamName } from '../../domain/team/teamFilter';
 import { useClubAccess } from '../../hooks/useClubAccess';
-import {
-  useDocumentSummaries,
-  useDocumentSummaryMap,
-} from '../../hooks/useDocumentSummaries';
 import { useResumableDrafts } from '../../hooks/useDraft';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useSessionResolver } from '../../hooks/useResolvedSession';
@@ -17,24 +12,22 @@ import { useTeamFilter, useTeams } from '../../hooks/useTeams';
 import { PlanList } from '../Plans/PlanList';
 import { AddButton, Banner, EmptyState } from '../ui';
 import { SessionCard } from './SessionCard';
+import { useSessionSearch } from './useSessionSearch';
 
 export function SessionList({ query }: { query: string }) {
   const navigation = useNavigation();
   const guardEdit = useEditGuard();
   const { isViewer } = useClubAccess();
-  const allSessions = useDocumentSummaries('session');
-  const exercises = useDocumentSummaryMap('exercise');
   const resolve = useSessionResolver();
   const [draft] = useResumableDrafts('session');
   const teams = useTeams();
   const { isMyTeam } = useTeamFilter();
   const isSearching = query.trim() !== '';
+  const matches = useSessionSearch(query);
+  // A search also finds the sessions of other teams.
   const sessions = useMemo(
-    () =>
-      isSearching
-        ? searchSessions(allSessions, query, exercises)
-        : allSessions.filter(isMyTeam),
-    [allSessions, isSearching, query, exercises, isMyTeam],
+    () => (isSearching ? matches : matches.filter(isMyTeam)),
+    [matches, isSearching, isMyTeam],
   );
   const planSession = () =>
     guardEdit(() => navigation.navigate('SessionBuilder'));
@@ -44,9 +37,9 @@ export function SessionList({ query }: { query: string }) {
       <Banner
         tone="yellow"
         icon={PencilLine}
-        message={`${draft.title || 'A new session'} has unsaved changes.`}
+        message={`You have unsaved work on ${draft.title ? `“${draft.title}”` : 'a new session'}.`}
         action={{
-          label: 'Continue',
+          label: 'Resume',
           onPress: () =>
             navigation.navigate('SessionBuilder', { sessionId: draft.id }),
         }}
@@ -62,9 +55,7 @@ export function SessionList({ query }: { query: string }) {
     <EmptyState
       icon={ClipboardList}
       title={
-        allSessions.length > 0
-          ? 'No sessions for your teams'
-          : 'No sessions yet'
+        matches.length > 0 ? 'No sessions for your teams' : 'No sessions yet'
       }
       message={
         isViewer
