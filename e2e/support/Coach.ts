@@ -5,6 +5,7 @@ import type {
   DocumentContent,
   DocumentOfType,
   DocumentType,
+  Role,
 } from '../../src/domain/documents/types';
 import type { components } from '../../src/generated/api';
 import { Account } from './Account';
@@ -57,6 +58,15 @@ export class Coach extends Account {
       (document): document is DocumentOfType<Type> =>
         document.documentType === documentType,
     );
+  }
+
+  /** Changes the role of another member. This coach must be an admin. */
+  async setRole(member: Account, role: Role) {
+    const { memberships } = await this.request<SyncPage>('GET', '/sync');
+    const membership = memberships.find(
+      ({ userId }) => userId === member.auth.user.id,
+    );
+    await this.request('PATCH', `/memberships/${membership?.id}`, { role });
   }
 
   /** Moves the end of the club's trial into the past. */

@@ -1,19 +1,23 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import type { SummaryOf } from '../domain/documents/summary';
+import { DOCUMENT_TYPES } from '../domain/documents/guards';
+import type { DocumentSummary, SummaryOf } from '../domain/documents/summary';
 import type { DocumentType } from '../domain/documents/types';
 import { selectActiveClub } from '../store/selectors/account';
 import {
+  listConflictCopies,
+  listDeletedSummaries,
   listEventsEndingAfter,
   listLiveSummaries,
   listRecentSummaries,
   mapLiveSummaries,
   selectSummarySource,
+  sortByRecency,
   type SummarySource,
 } from '../store/selectors/summaries';
 import { useAppSelector } from './useDataLayer';
 
-export function useSummarySource(type: DocumentType): SummarySource {
+function useSummarySource(type: DocumentType): SummarySource {
   return useAppSelector((state, persistence) => {
     const clubId = selectActiveClub(state, persistence)?.id;
     return selectSummarySource(state, persistence, clubId, type);
@@ -78,4 +82,28 @@ export function useEventsEndingAfter(
     () => sources.flatMap(source => listEventsEndingAfter(source, instantMs)),
     [sources, instantMs],
   );
+}
+
+/** Applies `listSummaries` to every type in the active club, newest first. */
+function useSummariesOfAllTypes(
+  listSummaries: (source: SummarySource) => DocumentSummary[],
+): DocumentSummary[] {
+  const sources = useAppSelector((state, persistence) => {
+    const clubId = selectActiveClub(state, persistence)?.id;
+    return DOCUMENT_TYPES.map(type =>
+      selectSummarySource(state, persistence, clubId, type),
+    );
+  }, shallowEqual);
+  return useMemo(
+    () => sortByRecency(sources.flatMap(source => listSummaries(source))),
+    [sources, listSummaries],
+  );
+}
+
+export function useDeletedSummaries(): DocumentSummary[] {
+  return useSummariesOfAllTypes(listDeletedSummaries);
+}
+
+export function useConflictCopies(): DocumentSummary[] {
+  return useSummariesOfAllTypes(listConflictCopies);
 }

@@ -1,22 +1,13 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  Row,
-  Screen,
-  ScrollContent,
-  Text,
-} from '../../components/ui';
-import { formatCount } from '../../domain/text';
+import { DownloadProgressBar } from '../../components/Sync/DownloadProgressBar';
+import { Button, EmptyState, Screen, ScrollContent } from '../../components/ui';
 import { useSyncNow } from '../../hooks/useApi';
 import { useAppSelector } from '../../hooks/useDataLayer';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { SyncFailure } from '../../store/slices/sync';
-import { useTheme } from '../../theme';
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   unreachable: 'Check your connection. It continues where it stopped.',
@@ -26,7 +17,6 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 
 /** Shown while the auth status is `downloading`. */
 export function FirstDownloadScreen() {
-  const { colors } = useTheme();
   const { download } = useSyncStatus();
   const failure = useAppSelector(state => state.sync.failure);
   const syncNow = useSyncNow();
@@ -61,14 +51,7 @@ export function FirstDownloadScreen() {
             title="Getting your plans"
             message="This happens once. After it, everything works without a connection."
           >
-            <Row style={{ justifyContent: 'center' }}>
-              <ActivityIndicator aria-label="Downloading" color={colors.text} />
-              {download && (
-                <Text variant="subheading" aria-live="polite">
-                  {formatCount(download.downloadedCount, 'item')} so far
-                </Text>
-              )}
-            </Row>
+            <DownloadProgressBar progress={download} />
           </EmptyState>
         )}
       </ScrollContent>

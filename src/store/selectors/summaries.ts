@@ -6,6 +6,7 @@ import {
   type SummaryOf,
 } from '../../domain/documents/summary';
 import type { ClubDocument, DocumentType } from '../../domain/documents/types';
+import { sortByKey } from '../../domain/sorting';
 import type { Persistence } from '../persistence/Persistence';
 import type { SummaryIndex } from '../persistence/SummaryIndex';
 import type { RootState } from '../rootReducer';
@@ -86,6 +87,14 @@ export function listDeletedSummaries(source: SummarySource): DocumentSummary[] {
   return filterSummaries(source, source.index?.loadAll(), item => item.deleted);
 }
 
+export function listConflictCopies(source: SummarySource): DocumentSummary[] {
+  return listLiveSummaries(source).filter(summary => summary.conflictSourceId);
+}
+
+export function sortByRecency(summaries: DocumentSummary[]): DocumentSummary[] {
+  return sortByKey(summaries, summary => -Date.parse(summary.updatedAt));
+}
+
 /** The `count` most recently changed summaries that match, newest first. */
 export function listRecentSummaries(
   source: SummarySource,
@@ -96,11 +105,8 @@ export function listRecentSummaries(
   // Each pending summary may hide one cached match.
   const loadCount = count + source.pendingSummaries.length;
   const cachedSummaries = source.index?.loadRecent(loadCount, isLiveMatch);
-  return filterSummaries(source, cachedSummaries, isLiveMatch)
-    .map(summary => ({ summary, updatedMs: Date.parse(summary.updatedAt) }))
-    .sort((first, second) => second.updatedMs - first.updatedMs)
-    .slice(0, count)
-    .map(({ summary }) => summary);
+  const matches = filterSummaries(source, cachedSummaries, isLiveMatch);
+  return sortByRecency(matches).slice(0, count);
 }
 
 /** The events that end after `instantMs`, in no particular order. */

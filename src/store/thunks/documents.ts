@@ -127,3 +127,11 @@ export function deleteDocuments(ids: string[]): AppThunk {
 export function restoreDocuments(ids: string[]): AppThunk {
   return updateDocuments(ids, document => ({ ...document, deleted: false }));
 }
+
+/** Saves each of `documents` over the current document with its id. */
+export function replaceDocuments(documents: ClubDocument[]): AppThunk {
+  return updateDocuments(
+    documents.map(({ id }) => id),
+    current => documents.find(({ id }) => id === current.id) ?? current,
+  );
+}

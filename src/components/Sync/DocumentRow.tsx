@@ -1,0 +1,40 @@
+import {
+  DOCUMENT_TYPE_LABELS,
+  getDocumentTitle,
+} from '../../domain/documents/labels';
+import type { DocumentSummary } from '../../domain/documents/summary';
+import type { ClubDocument } from '../../domain/documents/types';
+import { useLocale } from '../../hooks/useLocale';
+import { ListRow, type ListRowProps } from '../ui';
+import { DocumentTile } from './DocumentTile';
+
+interface DocumentRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
+  document: ClubDocument | DocumentSummary;
+  /** What happened to it, such as "Deleted today, 18:04". */
+  detail: string;
+}
+
+/** A document of any type in a list. */
+export function DocumentRow({
+  document,
+  detail,
+  ...rowProps
+}: DocumentRowProps) {
+  const { formatDate } = useLocale();
+  const typeLabel = DOCUMENT_TYPE_LABELS[document.documentType];
+  // The events of a weekly series differ in nothing but their date.
+  const kind =
+    document.documentType === 'event'
+      ? `${typeLabel} on ${formatDate(new Date(document.start))}`
+      : typeLabel;
+  return (
+    <ListRow
+      leading={
+        <DocumentTile id={document.id} documentType={document.documentType} />
+      }
+      title={getDocumentTitle(document)}
+      subtitle={`${kind} · ${detail}`}
+      {...rowProps}
+    />
+  );
+}
