@@ -24,6 +24,8 @@ test('notes', async ({ page, device, coach, capture }) => {
   await capture('note');
 
   await coach.expireTrial();
+  await device.setOffline(true);
+  await device.setOffline(false);
   await page.getByText('needs a subscription').waitFor();
   await capture('note-expired', ['light', 'dark']);
 });

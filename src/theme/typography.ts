@@ -34,3 +34,8 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Titles start large, so they follow the system font size less far than text does. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return variant === 'display' || variant === 'title' ? 1.5 : 2;
+}

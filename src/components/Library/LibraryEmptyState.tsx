@@ -35,7 +35,7 @@ export function LibraryEmptyState({ sport }: { sport: Sport | undefined }) {
     <EmptyState
       icon={PencilLine}
       title={title}
-      message="Place the players, draw the arrows and press Play."
+      message="Add players, draw arrows, press Play."
       action={{
         label: 'New exercise',
         icon: Plus,

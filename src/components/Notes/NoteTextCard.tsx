@@ -63,7 +63,7 @@ export function NoteTextCard({
         value={note.body}
         onChangeText={text => changeText('body', text)}
         isReadOnly={isReadOnly}
-        style={styles.body}
+        style={[styles.body, !note.checklist?.length && styles.tallBody]}
       />
       {error && (
         <Text role="alert" variant="caption" color="danger">
@@ -76,5 +76,6 @@ export function NoteTextCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
-  body: { minHeight: 140, marginTop: -spacing.sm },
+  body: { marginTop: -spacing.sm },
+  tallBody: { minHeight: 160 },
 });

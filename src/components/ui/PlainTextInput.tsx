@@ -6,7 +6,12 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { typography, useTheme, type TextVariant } from '../../theme';
+import {
+  getMaxFontScale,
+  typography,
+  useTheme,
+  type TextVariant,
+} from '../../theme';
 import { useFieldStyles } from './Field';
 import { Text } from './Text';
 
@@ -53,7 +58,7 @@ export function PlainTextInput({
         scrollEnabled={false}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         {...inputProps}
         style={[
           fieldStyles.input,

@@ -3,6 +3,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {
+  getMaxFontScale,
   typography,
   useTheme,
   type ColorName,
@@ -25,7 +26,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],
