@@ -110,9 +110,11 @@ test.describe('an open exercise', () => {
 
   test('keeps typed details when leaving is cancelled', async ({ page }) => {
     await page.getByRole('button', { name: 'Edit details' }).tap();
-    await page.getByLabel('Description').fill('Two touches');
+    await page.getByLabel('Description', { exact: true }).fill('Two touches');
     await page.getByRole('button', { name: 'Close' }).tap();
     await page.getByRole('button', { name: 'Keep editing' }).tap();
-    await expect(page.getByLabel('Description')).toHaveValue('Two touches');
+    await expect(page.getByLabel('Description', { exact: true })).toHaveValue(
+      'Two touches',
+    );
   });
 });
