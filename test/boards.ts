@@ -1,6 +1,11 @@
 import { createEmptyBoard } from '../src/domain/board/frameEdits';
 import { addToken, type TokenType } from '../src/domain/board/itemEdits';
-import { findItem, isBall, isLine } from '../src/domain/board/items';
+import {
+  findItem,
+  isBall,
+  isLine,
+  translateItem,
+} from '../src/domain/board/items';
 import { addLine } from '../src/domain/board/lineEdits';
 import type {
   Board,
@@ -70,4 +75,18 @@ export function listBalls(board: Board, frameIndex: number): BoardItem[] {
 
 export function listLines(board: Board, frameIndex: number): BoardItem[] {
   return board.frames[frameIndex]?.items.filter(isLine) ?? [];
+}
+
+/** 60 players in each of `frameCount` frames. Every player moves in every frame. */
+export function createFullBoard(frameCount: number, durationMs = 1500): Board {
+  const board = createCrowdedBoard(60);
+  const players = board.frames[0]?.items ?? [];
+  const frames = Array.from({ length: frameCount }, (_, index) => ({
+    index,
+    durationMs,
+    items: players.map(player =>
+      translateItem(player, { x: player.x + (index % 2) * 0.08, y: player.y }),
+    ),
+  }));
+  return { ...board, frames };
 }
