@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { isBoardEmpty } from '../../domain/board/frameEdits';
 import { isLineMissingBall } from '../../domain/board/lineEdits';
 import { applyDrag, isTapLike } from '../../domain/boardInput/applyDrag';
 import { createDragContext, type Drag } from '../../domain/boardInput/drag';
@@ -10,18 +11,21 @@ import { interpretTap } from '../../domain/boardInput/interpretTap';
 import { getSurfacePalette } from '../../domain/shapes/palette';
 import { getSurfaceGeometry, type Point } from '../../domain/surfaces/geometry';
 import { createViewport, type Size } from '../../domain/surfaces/viewport';
+import { formatCount } from '../../domain/text';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { showFlash } from '../../services/flashMessage';
 import { PlaybackScene } from '../BoardPlayer/PlaybackScene';
 import { SurfaceLayer } from '../BoardPlayer/ShapeLayer';
 import type { Playback } from '../BoardPlayer/usePlayback';
 import { EditingScene } from './EditingScene';
+import { EmptyBoardHint } from './EmptyBoardHint';
 import type { BoardEditor } from './useBoardEditor';
 import { useCamera } from './useCamera';
 import { DRAG_ACTIVATION_DISTANCE, useDragGesture } from './useDragGesture';
 import { useStableCallback } from './useStableCallback';
 
 const MAX_TAP_DURATION_MS = 2000;
+const BOARD_ACTIONS = [{ name: 'add', label: 'Add at the centre' }];
 
 interface BoardCanvasProps {
   editor: BoardEditor;
@@ -115,7 +119,18 @@ function SizedCanvas({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, style]}>
-          <SurfaceLayer viewport={viewport} />
+          <View
+            accessible
+            role="img"
+            aria-label={`Board, frame ${frameIndex + 1}, ${formatCount(frame.items.length, 'item')}`}
+            accessibilityActions={BOARD_ACTIONS}
+            onAccessibilityAction={() =>
+              handleTap({ x: size.width / 2, y: size.height / 2 })
+            }
+            style={StyleSheet.absoluteFill}
+          >
+            <SurfaceLayer viewport={viewport} />
+          </View>
           {playback ? (
             <PlaybackScene
               frames={board.frames}
@@ -140,7 +155,7 @@ function SizedCanvas({
 /** The board that a coach draws on. It fills the free space of its parent. */
 export function BoardCanvas(props: BoardCanvasProps) {
   const { size, onLayout } = useLayoutSize();
-  const { kind, board } = props.editor;
+  const { kind, board, tool } = props.editor;
   return (
     <View
       testID="board"
@@ -158,6 +173,7 @@ export function BoardCanvas(props: BoardCanvasProps) {
           size={size}
         />
       )}
+      {isBoardEmpty(board) && <EmptyBoardHint tool={tool} />}
     </View>
   );
 }

@@ -13,6 +13,8 @@ import type { BoardEditor } from './useBoardEditor';
 import { useStableCallback } from './useStableCallback';
 
 const TILE_GAP = 6;
+/** Long enough that a slow tap still selects the frame. */
+const DRAG_HOLD_MS = 350;
 const PLAY_BUTTON_SIZE = 48;
 
 interface FrameStripProps {
@@ -100,6 +102,9 @@ export function FrameStrip({
           autoScrollDirection="horizontal"
           autoScrollActivationOffset={FRAME_TILE_SIZE.width / 2}
           overDrag="horizontal"
+          dragActivationDelay={DRAG_HOLD_MS}
+          enableActiveItemSnap={false}
+          inactiveItemOpacity={1}
           hapticsEnabled
           itemEntering={null}
           itemExiting={null}

@@ -4,12 +4,15 @@ import { ScrollView, View } from 'react-native';
 import { getTypeLabel } from '../../domain/board/describeItem';
 import { getToolItem, type Tool } from '../../domain/boardInput/tools';
 import type { SurfaceKind } from '../../domain/surfaces/geometry';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, fonts, radii, spacing } from '../../theme';
 import { BoardItemIcon } from '../Board/BoardItemIcon';
 import { Icon, Text, Touchable } from '../ui';
 
 const TILE_SIZE = 46;
 const TOOL_WIDTH = 52;
+/** From this window height, three columns show every tool without scrolling. */
+const MIN_WIDE_RAIL_WINDOW_HEIGHT = 600;
 const ICON_LABELS: Partial<Record<Tool, string>> = {
   playerA: 'A',
   playerB: 'B',
@@ -64,7 +67,7 @@ const ToolButton = memo(function ToolButton({
 interface ToolbarProps extends Pick<ToolButtonProps, 'kind' | 'onSelect'> {
   tools: readonly Tool[];
   selectedTool: Tool;
-  /** `row` scrolls sideways, `wrapped` shows every tool, and `rail` is two columns beside the board. */
+  /** `row` scrolls sideways, `wrapped` shows every tool, and `rail` is in columns beside the board. */
   layout: 'row' | 'wrapped' | 'rail';
 }
 
@@ -76,13 +79,20 @@ export function Toolbar({
   onSelect,
 }: ToolbarProps) {
   const styles = useStyles();
+  const { height } = useWindowLayout();
+  const railColumnCount = height < MIN_WIDE_RAIL_WINDOW_HEIGHT ? 2 : 3;
   return (
     <ScrollView
       role="radiogroup"
       aria-label="Tools"
       horizontal={layout === 'row'}
       showsHorizontalScrollIndicator={false}
-      style={[styles.scrollView, layout === 'rail' && styles.railScrollView]}
+      style={[
+        styles.scrollView,
+        layout === 'rail' && {
+          width: railColumnCount * (TOOL_WIDTH + spacing.md),
+        },
+      ]}
       contentContainerStyle={[styles.content, styles[layout]]}
     >
       {tools.map(tool => (
@@ -100,7 +110,6 @@ export function Toolbar({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  railScrollView: { width: 2 * (TOOL_WIDTH + spacing.md) },
   content: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

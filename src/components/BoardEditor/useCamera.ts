@@ -4,7 +4,9 @@ import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   applyCamera,
+  measurePinch,
   moveCamera,
+  type Pinch,
   UNZOOMED_CAMERA,
 } from '../../domain/boardInput/camera';
 import type { Viewport } from '../../domain/surfaces/viewport';
@@ -16,40 +18,50 @@ import type { Viewport } from '../../domain/surfaces/viewport';
 export function useCamera(baseViewport: Viewport) {
   const [drawnCamera, setDrawnCamera] = useState(UNZOOMED_CAMERA);
   const camera = useSharedValue(UNZOOMED_CAMERA);
-  const lastFocus = useSharedValue({ x: 0, y: 0 });
+  const lastPinch = useSharedValue<Pinch | undefined>(undefined);
   const viewport = useMemo(
     () => applyCamera(baseViewport, drawnCamera),
     [baseViewport, drawnCamera],
   );
 
+  // Unlike a pinch gesture, this also pans with two fingers that stay the same distance apart.
   const pinchGesture = useMemo(
     () =>
-      Gesture.Pinch()
-        .withTestId('board-pinch')
-        .onStart(event => {
-          lastFocus.set({ x: event.focalX, y: event.focalY });
-        })
-        .onChange(event => {
-          // The focal point jumps to the remaining finger when the other one lifts.
-          if (event.numberOfPointers < 2) {
-            return;
+      Gesture.Manual()
+        .onTouchesDown(({ allTouches }, stateManager) => {
+          lastPinch.set(measurePinch(allTouches));
+          if (allTouches.length > 1) {
+            stateManager.activate();
           }
-          const focus = { x: event.focalX, y: event.focalY };
-          camera.set(
-            moveCamera(
-              camera.get(),
-              baseViewport,
-              lastFocus.get(),
-              focus,
-              event.scaleChange,
-            ),
-          );
-          lastFocus.set(focus);
+        })
+        .onTouchesMove(({ allTouches }) => {
+          const previous = lastPinch.get();
+          const pinch = measurePinch(allTouches);
+          if (previous && pinch) {
+            camera.set(
+              moveCamera(
+                camera.get(),
+                baseViewport,
+                previous.focus,
+                pinch.focus,
+                pinch.span / previous.span,
+              ),
+            );
+            lastPinch.set(pinch);
+          }
+        })
+        .onTouchesUp((_, stateManager) => {
+          if (lastPinch.get()) {
+            stateManager.end();
+          } else {
+            stateManager.fail();
+          }
         })
         .onEnd(() => {
+          lastPinch.set(undefined);
           scheduleOnRN(setDrawnCamera, camera.get());
         }),
-    [baseViewport, camera, lastFocus],
+    [baseViewport, camera, lastPinch],
   );
 
   const style = useAnimatedStyle(() => {

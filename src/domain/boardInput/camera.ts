@@ -1,5 +1,7 @@
+import { getMidpoint } from '../board/lines';
 import type { Point } from '../surfaces/geometry';
 import type { Size, Viewport } from '../surfaces/viewport';
+import { measureDistance } from './drag';
 
 const MAX_SCALE = 4;
 
@@ -9,6 +11,24 @@ export interface Camera extends Point {
 }
 
 export const UNZOOMED_CAMERA: Camera = { scale: 1, x: 0, y: 0 };
+
+export interface Pinch {
+  focus: Point;
+  span: number;
+}
+
+/** The midpoint and distance of the first two touches, or undefined with fewer. */
+export function measurePinch([first, second]: readonly Point[]):
+  Pinch | undefined {
+  'worklet';
+  return (
+    first &&
+    second && {
+      focus: getMidpoint(first, second),
+      span: Math.max(1, measureDistance(first, second)),
+    }
+  );
+}
 
 /** Zooms by `scaleFactor` and moves what was at `fromFocus` to `toFocus`, without leaving the board's area. */
 export function moveCamera(

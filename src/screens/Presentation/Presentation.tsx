@@ -64,7 +64,13 @@ export function Presentation({ exercise }: { exercise: Exercise }) {
         <PlaybackBoard
           board={exercise}
           playback={playback}
-          style={styles.board}
+          style={[
+            styles.board,
+            isLandscape && {
+              marginTop: insets.top,
+              marginBottom: insets.bottom,
+            },
+          ]}
         />
         <View
           style={[
