@@ -3,6 +3,7 @@ import { SingleFrameEditor } from '../../components/BoardEditor/SingleFrameEdito
 import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import { createDefaultSurface } from '../../domain/board/convertBoard';
 import { useActiveSport } from '../../hooks/useActiveSport';
+import { useDocument } from '../../hooks/useDocument';
 import { useDraft } from '../../hooks/useDraft';
 import { usePreference } from '../../hooks/usePreference';
 import type { ScreenProps } from '../../navigators/routeParameters';
@@ -17,6 +18,8 @@ export function NoteSketchScreen({
     status,
     update,
   } = useDraft('note', route.params.noteId);
+  // The server rejects a change to a saved board's sport.
+  const isSportLocked = useDocument('note', note?.id)?.sport !== undefined;
   const [activeSport] = useActiveSport();
   const [hockeyVariant] = usePreference('hockeyVariant');
   const [defaultSurface] = useState(() =>
@@ -31,7 +34,7 @@ export function NoteSketchScreen({
       sport={note.sport ?? activeSport}
       surface={note.sport ? note.surface : defaultSurface}
       frame={note.sketchFrame}
-      canChangeSport
+      canChangeSport={!isSportLocked}
       onChange={({ sport, surface, frame }) =>
         update({ sport, surface, sketchFrame: frame })
       }
