@@ -69,8 +69,7 @@ test('home and calendar in a full season', async ({
   await capture('calendar-month-landscape', ['landscape']);
   await page.getByRole('tab', { name: 'Week' }).tap();
   await capture('calendar-week');
-  await page.getByText('Planned load this week').scrollIntoViewIfNeeded();
-  await page.mouse.wheel(0, 2000);
+  await page.getByRole('img', { name: /^U15/ }).scrollIntoViewIfNeeded();
   await capture('calendar-load');
   await tapButton(page, /^Filter/);
   await page.getByRole('checkbox', { name: 'Game' }).tap();

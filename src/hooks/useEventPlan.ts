@@ -6,7 +6,11 @@ import {
 } from '../domain/calendar/planLinks';
 import type { CalendarEvent } from '../domain/documents/types';
 import { toDateKey } from '../domain/time';
+import type { RootParameters } from '../navigators/routeParameters';
 import { useDocument } from './useDocument';
+
+export type PlanRouteParameters = RootParameters['SessionBuilder'] &
+  RootParameters['MatchDay'];
 
 /** The plan that `event` links. It is undefined when there is no link, or when `isDeleted`. */
 export function useEventPlan(event: CalendarEvent) {
@@ -20,19 +24,13 @@ export function getPlanRoute(
   event: CalendarEvent,
   planType: PlanType,
   planId?: string,
-) {
+): [name: 'SessionBuilder' | 'MatchDay', params: PlanRouteParameters] {
   const context = planId
     ? { eventId: event.id }
     : { eventId: event.id, date: toDateKey(event.start), teamId: event.teamId };
   return planType === 'session'
-    ? ({
-        name: 'SessionBuilder',
-        params: { ...context, sessionId: planId },
-      } as const)
-    : ({
-        name: 'MatchDay',
-        params: { ...context, matchSetupId: planId },
-      } as const);
+    ? ['SessionBuilder', { ...context, sessionId: planId }]
+    : ['MatchDay', { ...context, matchSetupId: planId }];
 }
 
 /** Returns a function that opens an event's plan, or its details when it has none. */
@@ -40,6 +38,6 @@ export function useOpenEvent() {
   const navigation = useNavigation();
   return (event: CalendarEvent, plan: Plan | undefined) =>
     plan
-      ? navigation.navigate(getPlanRoute(event, plan.documentType, plan.id))
+      ? navigation.navigate(...getPlanRoute(event, plan.documentType, plan.id))
       : navigation.navigate('EventDetails', { eventId: event.id });
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   EVENT_TYPE_LABELS,
   EVENT_TYPES,
@@ -52,7 +51,7 @@ export function CalendarFilterSheet({
 function TypeChips({ filter, onChange }: FilterProps) {
   return (
     <Field label="Type">
-      <Row isWrapping style={styles.chips}>
+      <Row isWrapping>
         {EVENT_TYPES.map(type => {
           const otherTypes = filter.types.filter(other => other !== type);
           const isSelected = otherTypes.length < filter.types.length;
@@ -86,7 +85,7 @@ function TeamChips({ filter, onChange }: FilterProps) {
   }
   return (
     <Field label="Team">
-      <Row isWrapping style={styles.chips}>
+      <Row isWrapping>
         {options.map(team => {
           const otherTeams = filter.teams.filter(({ key }) => key !== team.key);
           const isSelected = otherTeams.length < filter.teams.length;
@@ -105,5 +104,3 @@ function TeamChips({ filter, onChange }: FilterProps) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,11 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { DayEvent } from '../../domain/calendar/schedule';
 import { formatCount } from '../../domain/text';
 import type { DateKey } from '../../domain/time';
 import { useLocale } from '../../hooks/useLocale';
-import { EmptyState, ListCard, ListRow, Section } from '../ui';
+import { EmptyState, Section } from '../ui';
+import { EmptyDayCard } from './EmptyDayCard';
 import { EventList } from './EventRow';
 
 /** Why a day would have nothing to show. `noEvents` means that the club has none at all. */
@@ -33,7 +32,7 @@ export function DayAgenda({
         title="No events yet"
         message={
           onAddEvent
-            ? 'Put your trainings, games and meetings in one place.'
+            ? 'Plan your trainings, games and meetings.'
             : 'Trainings, games and meetings show here once your staff add them.'
         }
         action={
@@ -54,18 +53,14 @@ export function DayAgenda({
   }
   return (
     <Section title={title}>
-      <ListCard>
-        <ListRow
-          icon={onAddEvent ? CalendarPlus : CalendarOff}
-          title={
-            emptyReason === 'filtered'
-              ? 'Nothing matches the filter'
-              : 'Nothing planned'
-          }
-          subtitle={onAddEvent && 'Add a training, a game or a meeting'}
-          onPress={onAddEvent && (() => onAddEvent(date))}
-        />
-      </ListCard>
+      <EmptyDayCard
+        title={
+          emptyReason === 'filtered'
+            ? 'Nothing matches the filter'
+            : 'Nothing planned'
+        }
+        onAddEvent={onAddEvent && (() => onAddEvent(date))}
+      />
     </Section>
   );
 }

@@ -111,13 +111,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   faded: { opacity: 0.45 },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
   training: { backgroundColor: colors.training },
-  // A diamond and a dash, so that colour alone does not carry the type.
+  // A diamond and a ring, so that colour alone does not carry the type.
   game: {
     backgroundColor: colors.game,
     borderRadius: 1,
     transform: [{ rotate: '45deg' }],
   },
-  meeting: { height: 3, marginTop: 1.5, backgroundColor: colors.meeting },
+  meeting: { borderWidth: 1.5, borderColor: colors.meeting },
   titlePill: {
     alignSelf: 'stretch',
     flexDirection: 'row',

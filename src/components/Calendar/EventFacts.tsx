@@ -32,7 +32,7 @@ export function EventFacts({ event, followingCount }: EventFactsProps) {
       <ListRow
         icon={Clock}
         title={formatTimeRange(event, locale)}
-        value={formatDuration(Math.round(durationMs / MS_PER_MINUTE))}
+        subtitle={formatDuration(Math.round(durationMs / MS_PER_MINUTE))}
       />
       {!!event.location && <ListRow icon={MapPin} title={event.location} />}
       {!!teamName && <ListRow icon={Users} title={teamName} />}
@@ -40,10 +40,10 @@ export function EventFacts({ event, followingCount }: EventFactsProps) {
         <ListRow
           icon={Repeat}
           title="Repeats weekly"
-          value={
+          subtitle={
             followingCount > 0
               ? formatCount(followingCount, 'more event')
-              : 'Last one'
+              : 'This is the last one'
           }
         />
       )}

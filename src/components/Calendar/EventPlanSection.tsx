@@ -21,7 +21,12 @@ import { toDateKey } from '../../domain/time';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useEventActions } from '../../hooks/useEventActions';
-import { getPlanRoute, useEventPlan } from '../../hooks/useEventPlan';
+import {
+  getPlanRoute,
+  useEventPlan,
+  useOpenEvent,
+  type PlanRouteParameters,
+} from '../../hooks/useEventPlan';
 import { useLastSession } from '../../hooks/useLastSession';
 import { usePlanSummary } from '../../hooks/usePlanSummary';
 import { BoardThumbnail } from '../Board/BoardThumbnail';
@@ -66,12 +71,18 @@ function LinkedPlan({
 }) {
   const navigation = useNavigation();
   const { description, board, isRunnable } = usePlanSummary(plan);
-  // `pop` returns to the plan's screen when this one was opened from it.
-  const openPlan = () =>
-    navigation.navigate({
-      ...getPlanRoute(event, plan.documentType, plan.id),
-      pop: true,
-    });
+  const openEvent = useOpenEvent();
+
+  function openPlan() {
+    const routes = navigation.getState()?.routes ?? [];
+    const previous = routes[routes.length - 2]?.params as PlanRouteParameters;
+    if ([previous?.sessionId, previous?.matchSetupId].includes(plan.id)) {
+      navigation.goBack();
+    } else {
+      openEvent(event, plan);
+    }
+  }
+
   return (
     <>
       <Card isFlush>
@@ -108,7 +119,7 @@ function PlanOptions({ event, planType }: EventPlanSectionProps) {
     guardEdit(() => {
       const plan = choosePlan(event, choice);
       if (choice.kind === 'new' || (choice.kind === 'copy' && plan)) {
-        navigation.navigate(getPlanRoute(event, planType, plan?.id));
+        navigation.navigate(...getPlanRoute(event, planType, plan?.id));
       }
     });
   }

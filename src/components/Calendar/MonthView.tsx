@@ -7,12 +7,15 @@ import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useLocale } from '../../hooks/useLocale';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
-import { Columns, Text } from '../ui';
+import { ADD_BUTTON_CLEARANCE, Columns, Text } from '../ui';
 import type { CalendarViewProps } from './calendarViewProps';
 import { DayAgenda, type EmptyReason } from './DayAgenda';
 import { MonthGrid } from './MonthGrid';
 import { Pager } from './Pager';
 import { WeekLoadCard } from './WeekLoadCard';
+
+/** The window height from which the grid has room for event titles. */
+const MIN_TITLED_HEIGHT = 600;
 
 interface MonthViewProps extends CalendarViewProps {
   selectedDate: DateKey;
@@ -33,7 +36,7 @@ export function MonthView({
 }: MonthViewProps) {
   const styles = useStyles();
   const { firstDayOfWeek, formatDate } = useLocale();
-  const { isWide, isLandscape, hasLargeText } = useWindowLayout();
+  const { height, isWide, isLandscape, hasLargeText } = useWindowLayout();
   const weekDates = useMemo(
     () => listWeekDates(selectedDate, firstDayOfWeek),
     [selectedDate, firstDayOfWeek],
@@ -77,7 +80,7 @@ export function MonthView({
               schedule={schedule}
               today={today}
               selectedDate={index === pageIndex ? selectedDate : undefined}
-              hasTitles={isWide && !hasLargeText}
+              hasTitles={isWide && height >= MIN_TITLED_HEIGHT && !hasLargeText}
               onSelect={onSelectDate}
             />
           )}
@@ -103,6 +106,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   widePanel: { flex: 5 },
   weekdays: { flexDirection: 'row', padding: spacing.xs },
   weekday: { flex: 1 },
-  details: { gap: spacing.lg, padding: spacing.lg },
+  details: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
   sideDetails: { flex: 3 },
 }));

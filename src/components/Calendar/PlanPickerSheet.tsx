@@ -146,6 +146,7 @@ function PlanShortcuts({
   hasPlans,
 }: PlanListProps & { hasPlans: boolean }) {
   const lastSession = useLastSession(date, team);
+  const isLinked = choice.kind === 'existing';
   const noun = PLAN_NOUNS[planType];
   return (
     <View>
@@ -154,7 +155,7 @@ function PlanShortcuts({
         title={`New ${noun}`}
         onPress={() => onChoose({ kind: 'new' })}
       />
-      {planType === 'session' && lastSession && (
+      {planType === 'session' && lastSession && !isLinked && (
         <CopyLastSessionRow session={lastSession} onChoose={onChoose} />
       )}
       {choice.kind !== 'none' && (

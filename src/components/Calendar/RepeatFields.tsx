@@ -62,7 +62,7 @@ function RuleFields({ control }: { control: Control<EventFormValues> }) {
         label="On"
         error={error?.path === 'weekdays' ? error.message : undefined}
       >
-        <Row isWrapping style={styles.weekdays}>
+        <Row isWrapping gap="xs">
           {listWeekDates(firstDate, firstDayOfWeek).map(date => (
             <Chip
               key={date}
@@ -89,5 +89,4 @@ function RuleFields({ control }: { control: Control<EventFormValues> }) {
 
 const styles = StyleSheet.create({
   rule: { gap: spacing.md, padding: spacing.lg },
-  weekdays: { rowGap: 0 },
 });

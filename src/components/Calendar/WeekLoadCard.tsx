@@ -1,85 +1,89 @@
-import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatDateRange } from '../../domain/calendar/eventText';
 import type { CalendarDay } from '../../domain/calendar/schedule';
-import { calculateTeamLoads } from '../../domain/calendar/weekLoad';
+import { describeTeamLoad, getLoadTitle } from '../../domain/calendar/weekLoad';
 import type { DateKey } from '../../domain/time';
-import { useDocumentSummaryMap } from '../../hooks/useDocumentSummaries';
-import { useEventTeamResolver } from '../../hooks/useEventTeam';
 import { useLocale } from '../../hooks/useLocale';
-import { useSessionResolver } from '../../hooks/useResolvedSession';
-import { Card, Chip, Row, Text } from '../ui';
-import { LoadChart } from './LoadChart';
+import { useTeamLoads } from '../../hooks/useTeamLoads';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
+import { Card, Column, Text } from '../ui';
+import { LoadBars } from './LoadBars';
+
+const SINGLE_TEAM_BAR_HEIGHT = 56;
+const BAR_HEIGHT = 30;
+const NAME_WIDTH = '27%';
 
 interface WeekLoadCardProps {
   days: CalendarDay[];
   today: DateKey;
 }
 
-/** The week's planned load, one team at a time. It is absent in a week with no training or game. */
+/** The week's planned load, a row for each team. It is absent in a week with no training or game. */
 export const WeekLoadCard = memo(function WeekLoadCard({
   days,
   today,
 }: WeekLoadCardProps) {
   const locale = useLocale();
-  const sessions = useDocumentSummaryMap('session');
-  const resolveSession = useSessionResolver();
-  const getTeam = useEventTeamResolver();
-  const [selectedKey, setSelectedKey] = useState<string>();
-
-  const loads = calculateTeamLoads(days, {
-    getTeam,
-    getPlannedLoad({ type, sessionId = '' }) {
-      const session = type === 'training' && sessions.get(sessionId);
-      return session ? resolveSession(session).plannedLoad : 0;
-    },
-  });
-  const selected =
-    loads.find(load => load.team.key === selectedKey) ??
-    loads.find(load => load.totalLoad > 0) ??
-    loads[0];
-  if (!selected) {
+  const { hasLargeText } = useWindowLayout();
+  const loads = useTeamLoads(days);
+  if (loads.length === 0) {
     return null;
   }
 
   const dates = days.map(day => day.date);
-  const period = dates.includes(today)
-    ? 'this week'
-    : formatDateRange(
-        dates[0] ?? today,
-        dates[dates.length - 1] ?? today,
-        locale,
-      );
   const maxLoad = Math.max(
     ...loads.flatMap(load => load.days.map(day => day.plannedLoad)),
   );
+  const isSingleTeam = loads.length === 1;
+  const hasNameColumn = !isSingleTeam && !hasLargeText;
   return (
     <Card>
-      <Row isWrapping style={styles.heading}>
-        <Text role="heading" variant="subheading">
-          Planned load {period}
-        </Text>
-        {loads.length === 1 && (
-          <Text variant="caption" color="textSecondary">
-            {selected.team.name || 'Total'} · {selected.totalLoad}
-          </Text>
-        )}
-      </Row>
-      {loads.length > 1 && (
-        <Row isWrapping style={styles.teams}>
-          {loads.map(({ team, totalLoad }) => (
-            <Chip
-              key={team.key}
-              role="radio"
-              label={`${team.name || 'No team'} · ${totalLoad}`}
-              isSelected={team === selected.team}
-              onPress={() => setSelectedKey(team.key)}
+      <Text role="heading" variant="subheading">
+        Planned load{' '}
+        {dates.includes(today) ? 'this week' : formatDateRange(dates, locale)}
+      </Text>
+      <Column gap="sm">
+        {loads.map(load => (
+          <View
+            key={load.team.key}
+            accessible
+            role="img"
+            aria-label={describeTeamLoad(load, isSingleTeam, locale)}
+            style={hasNameColumn && styles.team}
+          >
+            <View style={hasNameColumn ? styles.nameColumn : styles.nameLine}>
+              <Text variant="captionBold" numberOfLines={2} style={styles.name}>
+                {getLoadTitle(load, isSingleTeam)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {load.totalLoad}
+              </Text>
+            </View>
+            <LoadBars
+              days={load.days}
+              maxLoad={maxLoad}
+              maxHeight={isSingleTeam ? SINGLE_TEAM_BAR_HEIGHT : BAR_HEIGHT}
             />
+          </View>
+        ))}
+        <View aria-hidden style={[styles.axis, hasNameColumn && styles.indent]}>
+          {dates.map(date => (
+            <Text
+              key={date}
+              variant={date === today ? 'captionBold' : 'caption'}
+              color={date === today ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.weekday}
+            >
+              {locale.formatDate(date, 'weekdayInitial')}
+            </Text>
           ))}
-        </Row>
-      )}
-      <LoadChart days={selected.days} maxLoad={maxLoad} today={today} />
-      {selected.totalLoad === 0 && (
+        </View>
+      </Column>
+      {maxLoad === 0 && (
         <Text variant="caption" color="textSecondary">
           Load is intensity × minutes. It shows once a training has a session
           whose exercises have an intensity.
@@ -90,6 +94,11 @@ export const WeekLoadCard = memo(function WeekLoadCard({
 });
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0 },
-  teams: { rowGap: 0, marginVertical: -4 },
+  team: { minHeight: 46, flexDirection: 'row' },
+  nameColumn: { width: NAME_WIDTH, justifyContent: 'flex-end' },
+  nameLine: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
+  name: { flexShrink: 1 },
+  axis: { flexDirection: 'row' },
+  indent: { marginLeft: NAME_WIDTH },
+  weekday: { flex: 1 },
 });

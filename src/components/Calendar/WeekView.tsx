@@ -7,6 +7,7 @@ import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useLocale } from '../../hooks/useLocale';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
+import { ADD_BUTTON_CLEARANCE } from '../ui';
 import type { CalendarViewProps } from './calendarViewProps';
 import { Pager } from './Pager';
 import { WeekAgenda } from './WeekAgenda';
@@ -59,5 +60,9 @@ const WeekPage = memo(function WeekPage({
 });
 
 const styles = StyleSheet.create({
-  page: { gap: spacing.lg, padding: spacing.lg },
+  page: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
 });

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { listDayEvents, type Schedule } from '../../domain/calendar/schedule';
 import type { DateKey } from '../../domain/time';
-import { useClubAccess } from '../../hooks/useClubAccess';
-import { useEditGuard } from '../../hooks/useEditGuard';
+import { useAddEvent } from '../../hooks/useAddEvent';
+import { EmptyDayCard } from '../Calendar/EmptyDayCard';
 import { EventList } from '../Calendar/EventRow';
-import { ListCard, ListRow, Section } from '../ui';
+import { Section } from '../ui';
 
 interface TodaySectionProps {
   schedule: Schedule;
@@ -15,16 +13,13 @@ interface TodaySectionProps {
 
 export function TodaySection({ schedule, today }: TodaySectionProps) {
   const navigation = useNavigation();
-  const guardEdit = useEditGuard();
-  const { isViewer } = useClubAccess();
+  const addEvent = useAddEvent();
   const events = listDayEvents(schedule, today);
   const openCalendar = () =>
     navigation.navigate('Tabs', {
       screen: 'Calendar',
       params: { date: today },
     });
-  const addEvent = () =>
-    guardEdit(() => navigation.navigate('EventEditor', { date: today }));
 
   return (
     <Section
@@ -34,16 +29,10 @@ export function TodaySection({ schedule, today }: TodaySectionProps) {
       {events.length > 0 ? (
         <EventList events={events} />
       ) : (
-        <ListCard>
-          <ListRow
-            icon={isViewer ? CalendarOff : CalendarPlus}
-            title="Nothing planned today"
-            subtitle={
-              isViewer ? undefined : 'Add a training, a game or a meeting'
-            }
-            onPress={isViewer ? undefined : addEvent}
-          />
-        </ListCard>
+        <EmptyDayCard
+          title="Nothing planned today"
+          onAddEvent={addEvent && (() => addEvent(today))}
+        />
       )}
     </Section>
   );

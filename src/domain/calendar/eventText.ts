@@ -56,11 +56,13 @@ export function formatUpcomingStart(
   return `${formatDate(date, style)} ${time}`;
 }
 
-/** Formats "11 Jan – 17 Jan". */
+/** Formats ascending `dates` as "11 Jan – 17 Jan". */
 export function formatDateRange(
-  first: DateKey,
-  last: DateKey,
+  dates: readonly DateKey[],
   { formatDate }: DateFormatter,
 ): string {
-  return `${formatDate(first, 'dayMonth')} – ${formatDate(last, 'dayMonth')}`;
+  return dates
+    .filter((_, index) => index === 0 || index === dates.length - 1)
+    .map(date => formatDate(date, 'dayMonth'))
+    .join(' – ');
 }

@@ -1,3 +1,4 @@
+import type { DateFormatter } from '../dateFormatter';
 import type { CalendarEvent } from '../documents/types';
 import type { DateKey } from '../time';
 import type { CalendarDay } from './schedule';
@@ -60,4 +61,28 @@ export function calculateTeamLoads(
 
 function sumNumbers(numbers: number[]): number {
   return numbers.reduce((sum, value) => sum + value, 0);
+}
+
+export function getLoadTitle(
+  { team }: TeamLoad,
+  isSingleTeam: boolean,
+): string {
+  return team.name || (isSingleTeam ? 'Total' : 'No team');
+}
+
+/** Formats "U15, 577: Mon 300, Wed 277, Sat game" for a screen reader. */
+export function describeTeamLoad(
+  load: TeamLoad,
+  isSingleTeam: boolean,
+  { formatDate }: DateFormatter,
+): string {
+  const days = load.days
+    .filter(day => day.plannedLoad > 0 || day.hasGame)
+    .map(({ date, plannedLoad, hasGame }) =>
+      [formatDate(date, 'weekday'), plannedLoad, hasGame && 'game']
+        .filter(Boolean)
+        .join(' '),
+    );
+  const total = `${getLoadTitle(load, isSingleTeam)}, ${load.totalLoad}`;
+  return days.length > 0 ? `${total}: ${days.join(', ')}` : total;
 }

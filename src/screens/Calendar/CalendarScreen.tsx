@@ -1,11 +1,10 @@
-import { useNavigation, type RouteProp } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import type { RouteProp } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CalendarToolbar } from '../../components/Calendar/CalendarToolbar';
 import { MonthView } from '../../components/Calendar/MonthView';
 import { WeekView } from '../../components/Calendar/WeekView';
 import {
-  ADD_BUTTON_CLEARANCE,
   AddButton,
   Screen,
   SegmentedControl,
@@ -17,16 +16,18 @@ import {
   isFilterActive,
 } from '../../domain/calendar/filter';
 import { createSchedule } from '../../domain/calendar/schedule';
-import type { DateKey } from '../../domain/time';
 import { useActiveClub } from '../../hooks/useActiveClub';
+import { useAddEvent } from '../../hooks/useAddEvent';
 import { useCalendarPosition } from '../../hooks/useCalendarPosition';
-import { useClubAccess } from '../../hooks/useClubAccess';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
-import { useEditGuard } from '../../hooks/useEditGuard';
 import { useEventTeamResolver } from '../../hooks/useEventTeam';
 import { useLocale } from '../../hooks/useLocale';
 import { usePreference } from '../../hooks/usePreference';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { TabParameters } from '../../navigators/routeParameters';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
+
+const MIN_LONG_TITLE_WIDTH = 375;
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -43,10 +44,9 @@ export function CalendarScreen({ route }: CalendarScreenProps) {
 }
 
 function ClubCalendar({ route }: CalendarScreenProps) {
-  const navigation = useNavigation();
   const { formatDate } = useLocale();
-  const { isViewer } = useClubAccess();
-  const guardEdit = useEditGuard();
+  const { width, fontScale } = useWindowLayout();
+  const addEvent = useAddEvent();
   const [view, setView] = usePreference('calendarView');
   const position = useCalendarPosition(view, route.params);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -59,23 +59,23 @@ function ClubCalendar({ route }: CalendarScreenProps) {
     [fullSchedule, filter, getTeam],
   );
 
-  const addEvent = useCallback(
-    (date: DateKey) =>
-      guardEdit(() => navigation.navigate('EventEditor', { date })),
-    [guardEdit, navigation],
-  );
+  // A narrow header has no room for "September 2027".
+  const title =
+    width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_LONG_TITLE_WIDTH
+      ? `${formatDate(position.selectedDate, 'month')} ${position.selectedDate.slice(0, 4)}`
+      : formatDate(position.selectedDate, 'monthYear');
   const viewProps = {
     schedule,
     today: position.today,
     pageIndex: position.pageIndex,
     onPageIndexChange: position.goToPage,
-    onAddEvent: isViewer ? undefined : addEvent,
+    onAddEvent: addEvent,
   };
 
   return (
     <Screen>
       <TabHeader
-        title={formatDate(position.selectedDate, 'monthYear')}
+        title={title}
         actions={
           <SegmentedControl
             options={VIEW_OPTIONS}
@@ -108,7 +108,7 @@ function ClubCalendar({ route }: CalendarScreenProps) {
           <WeekView {...viewProps} />
         )}
       </ScrollView>
-      {!isViewer && (
+      {addEvent && (
         <AddButton
           label="New event"
           isIconOnly
@@ -121,5 +121,5 @@ function ClubCalendar({ route }: CalendarScreenProps) {
 
 const styles = StyleSheet.create({
   viewControl: { width: 148 },
-  content: { flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE - 16 },
+  content: { flexGrow: 1 },
 });

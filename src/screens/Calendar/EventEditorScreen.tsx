@@ -35,8 +35,7 @@ export function EventEditorScreen({
     const subject = eventCount > 1 ? formatCount(eventCount, 'event') : 'Event';
     showFlash({ message: `${subject} ${isNew ? 'added' : 'saved'}` });
     if (newPlanType) {
-      const planRoute = getPlanRoute(event, newPlanType);
-      navigation.replace(planRoute.name, planRoute.params);
+      navigation.replace(...getPlanRoute(event, newPlanType));
     } else if (isNew && !sourcePlan) {
       navigation.popTo('Tabs', {
         screen: 'Calendar',
