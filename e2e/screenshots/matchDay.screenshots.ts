@@ -78,7 +78,7 @@ test('match day', async ({ page, device, coach, capture }) => {
     'light',
     'dark',
     'small',
-    'large-text',
+    'largeText',
     'tablet',
     'landscape',
   ]);

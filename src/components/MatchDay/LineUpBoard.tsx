@@ -46,12 +46,22 @@ export function LineUpBoard({
 }) {
   const { matchDay, squad, canEdit, editSquad, select } = lineUp;
   const styles = useStyles();
-  const { fontScale: systemFontScale, isWide } = useWindowLayout();
+  const {
+    height: windowHeight,
+    fontScale: systemFontScale,
+    isWide,
+  } = useWindowLayout();
   const fontScale = Math.min(MAX_FONT_SCALE, Math.max(1, systemFontScale));
   const { viewport, bench, seatSize, positionSpots, seatSpots, height } =
     useMemo(
-      () => layOutLineUp(matchDay, squad, { width, fontScale, isWide }),
-      [matchDay, squad, width, fontScale, isWide],
+      () =>
+        layOutLineUp(matchDay, squad, {
+          width,
+          windowHeight,
+          fontScale,
+          isWide,
+        }),
+      [matchDay, squad, width, windowHeight, fontScale, isWide],
     );
   const items = useMemo(
     () => listLineUpItems(matchDay, squad),

@@ -7,7 +7,9 @@ import { moveToGroup, moveToPosition } from './squadEdits';
 const BENCH_GAP = 8;
 const MIN_SEAT_WIDTH = 72;
 const SECTION_GAP = 12;
-const MAX_BOARD_WIDTH = 560;
+const MIN_WIDE_BOARD_WIDTH = 340;
+/** The window height that the headers take from a board beside its bench. */
+const HEADER_ALLOWANCE = 290;
 const WIDE_BOARD_WIDTH_RATIO = 0.6;
 /** A drop counts within this distance of a position or a seat. */
 const DROP_RADIUS = 48;
@@ -31,6 +33,7 @@ export interface LineUpLayout {
 
 interface Display {
   width: number;
+  windowHeight: number;
   fontScale: number;
   /** Puts the bench beside the board and not under it. */
   isWide: boolean;
@@ -39,10 +42,18 @@ interface Display {
 export function layOutLineUp(
   matchDay: MatchDay,
   squad: Squad,
-  { width, fontScale, isWide }: Display,
+  { width, windowHeight, fontScale, isWide }: Display,
 ): LineUpLayout {
   const boardWidth = isWide
-    ? Math.min(MAX_BOARD_WIDTH, Math.round(width * WIDE_BOARD_WIDTH_RATIO))
+    ? Math.round(
+        Math.min(
+          width * WIDE_BOARD_WIDTH_RATIO,
+          Math.max(
+            MIN_WIDE_BOARD_WIDTH,
+            (windowHeight - HEADER_ALLOWANCE) / 1.1,
+          ),
+        ),
+      )
     : width;
   const viewport = createLineUpViewport(matchDay, boardWidth);
   const origin = isWide

@@ -94,10 +94,10 @@ export function projectRotation(viewport: Viewport, degrees: number): number {
   return viewport.orientation === 'portrait' ? degrees : degrees - 90;
 }
 
-/** Proportional to the size in thumbnails, and growing slowly from a phone to a tablet. */
+/** Grows with the size in thumbnails, and slowly from a phone to a tablet. */
 function calculateTokenRadius({ width, height }: Size): number {
   const meanSide = Math.sqrt(width * height);
-  return Math.min(meanSide * 0.047, 9.5 + meanSide * 0.01);
+  return Math.min(1.2 + meanSide * 0.04, 9.5 + meanSide * 0.01);
 }
 
 /** `size` as extents along the surface's length and across its width. */

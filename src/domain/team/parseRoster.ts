@@ -45,7 +45,7 @@ interface Row {
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const HEADING_PATTERN =
-  /:$|^sep=|\b(squad|roster|team|line-?up|season|players|total|coach(es)?|staff|exported|u-?\d+|under \d+|20\d\d)\b/;
+  /:$|^sep=|\b(a?fc|club|squad|roster|team|line-?up|season|players|total|coach(es)?|staff|exported|u-?\d+|under \d+|20\d\d)\b/;
 
 /** The delimiter that most lines contain. Papa's own guess fails on a title row or a one-column list. */
 function chooseDelimiter(text: string): string {
@@ -130,7 +130,7 @@ function checkParts({
       `More than one number: ${numberText} was read as the shirt number.`,
     names.length > 1 &&
       `“${names.join('” and “')}” were read as one name. A header row can name the columns.`,
-    /\d/.test(name) && 'The name contains a number.',
+    /[\d#:<>=/[\]]/.test(name) && 'The name contains a number or a symbol.',
     !isPositionValid &&
       `A position can have up to ${MAX_POSITION_LENGTH} characters, so it was left out.`,
   ];
@@ -184,20 +184,23 @@ export function parseRoster(text: string): ParsedRoster {
           : readCells(cells);
       return { lineNumber: row.lineNumber, cells, parts };
     });
-  const numberedCount = readings.filter(
+  const firstNumberedIndex = readings.findIndex(
     ({ parts }) => parts.numbers.length > 0,
-  ).length;
+  );
+  const numberedRows = readings.slice(firstNumberedIndex);
+  // In a list whose other lines all have numbers, the lines before the first number are its title.
+  const titleCount =
+    numberedRows.length >= 2 &&
+    numberedRows.every(({ parts }) => parts.numbers.length > 0)
+      ? firstNumberedIndex
+      : 0;
 
   const lines: RosterLine[] = [];
   for (const { lineNumber, cells, parts } of readings) {
     const lineText = cells.join(', ');
-    // In a list whose other lines all have numbers, a lone first cell is its title.
-    const isLoneFirstLine =
-      lines.length === 0 &&
-      cells.length === 1 &&
-      parts.numbers.length === 0 &&
-      numberedCount >= Math.max(2, readings.length - 1);
-    const isHeading = header ? lineNumber < header.lineNumber : isLoneFirstLine;
+    const isHeading = header
+      ? lineNumber < header.lineNumber
+      : lines.length < titleCount && cells.length === 1;
     const reading =
       isHeading || HEADING_PATTERN.test(foldText(cells[0] ?? ''))
         ? {

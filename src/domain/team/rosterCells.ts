@@ -35,7 +35,7 @@ const EMPTY_MARKER = /^(n\/?a|null|none|[-–—?]+)$/i;
 /** Removes invisible characters and uneven spacing, and composes accents. */
 export function cleanCell(cell: string): string {
   const text = collapseWhitespace(
-    cell.normalize('NFC').replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, ''),
+    cell.normalize('NFKC').replace(/[\0\u200b\u200e\u200f\u2060\u00ad]/g, ''),
   );
   return EMPTY_MARKER.test(text) ? '' : text;
 }
