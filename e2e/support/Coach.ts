@@ -69,6 +69,15 @@ export class Coach extends Account {
     await this.request('PATCH', `/memberships/${membership?.id}`, { role });
   }
 
+  /** Invites `email`, and returns the deep link that the mailed page opens. */
+  async invite(email: string, role: 'editor' | 'viewer'): Promise<string> {
+    await this.request('POST', `/clubs/${this.club.id}/invites`, {
+      email,
+      role,
+    });
+    return this.server.waitForInviteLink(email);
+  }
+
   /** Moves the end of the club's trial into the past. */
   async expireTrial() {
     await this.request('PUT', `/dev/clubs/${this.club.id}/subscription`, {

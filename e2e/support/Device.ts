@@ -51,7 +51,7 @@ export class Device {
   }
 
   /** Submits the sign-in form on Welcome. */
-  async signIn({ email, password }: Account) {
+  async signIn({ email, password }: Pick<Account, 'email' | 'password'>) {
     await this.page.getByLabel('Email', { exact: true }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.page.getByRole('button', { name: 'Sign in', exact: true }).tap();

@@ -103,6 +103,21 @@ export class TestServer {
     return capture;
   }
 
+  waitForInviteLink(email: string): Promise<string> {
+    return this.followMailedLink(email, /(\/open\/invite\/[\w-]+)/);
+  }
+
+  waitForSignInLink(email: string): Promise<string> {
+    return this.followMailedLink(email, /(\/open\/sign-in\/[\w-]+)/);
+  }
+
+  /** Loads the page that a mail links to, and returns the deep link on it. */
+  private async followMailedLink(email: string, pathPattern: RegExp) {
+    const path = await this.waitForMail(email, pathPattern);
+    const html = await (await fetch(this.url + path)).text();
+    return /chalkline:\/\/[\w/-]+/.exec(html)![0];
+  }
+
   /** Sets the server's clock; null restores the real time. */
   async setClock(now: Date | null) {
     await this.request('PUT', '/dev/clock', { now });

@@ -27,6 +27,7 @@ export function CodeInput({ isInvalid, onChange, ref }: CodeInputProps) {
       ref={ref}
       numberOfDigits={CODE_LENGTH}
       focusColor={colors.primary}
+      hideStick
       onTextChange={onChange}
       textProps={{ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }}
       textInputProps={{

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 
 interface TextLinkProps {
@@ -8,7 +8,7 @@ interface TextLinkProps {
   onPress: () => void;
 }
 
-/** An action beside a field's label. Its touch area overflows the label's line. */
+/** An action beside a field's label. Its 44 pt touch area overflows the label's line. */
 export function TextLink({
   label,
   accessibilityLabel,
@@ -27,11 +27,10 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'flex-end',
-    marginTop: -18,
-    marginBottom: -5,
-    paddingBottom: 5,
+    marginTop: -17,
+    paddingTop: 17,
+    marginBottom: -6,
+    paddingBottom: 6,
     paddingLeft: spacing.lg,
   },
 });

@@ -2,15 +2,32 @@ import Check from 'lucide-react-native/icons/check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ROLE_LABELS } from '../../domain/club/staff';
 import type { Club } from '../../domain/documents/types';
 import { useActiveClub, useSetActiveClub } from '../../hooks/useActiveClub';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useClubs } from '../../hooks/useClubs';
-import { Icon, ListRow, Sheet, type SheetProps } from '../ui';
+import {
+  Icon,
+  ListRow,
+  Sheet,
+  type IconComponent,
+  type SheetProps,
+} from '../ui';
 import { ClubCrest } from './ClubCrest';
 import { CreateClubSheet } from './CreateClubSheet';
 import { JoinClubSheet } from './JoinClubSheet';
+
+const CREST_SIZE = 40;
+
+function ActionIcon({ icon }: { icon: IconComponent }) {
+  return (
+    <View style={{ width: CREST_SIZE, alignItems: 'center' }}>
+      <Icon icon={icon} />
+    </View>
+  );
+}
 
 function ClubRow({ club, onPress }: { club: Club; onPress: () => void }) {
   const { role, isExpired } = useClubAccess(club.id);
@@ -21,7 +38,7 @@ function ClubRow({ club, onPress }: { club: Club; onPress: () => void }) {
       aria-checked={isActive}
       title={club.name}
       subtitle={ROLE_LABELS[role] + (isExpired ? ' · Read-only' : '')}
-      leading={<ClubCrest club={club} size={40} />}
+      leading={<ClubCrest club={club} size={CREST_SIZE} />}
       trailing={isActive ? <Icon icon={Check} /> : null}
       onPress={onPress}
     />
@@ -65,12 +82,12 @@ export function ClubSwitcherSheet({
           />
         ))}
         <ListRow
-          icon={Plus}
+          leading={<ActionIcon icon={Plus} />}
           title="Create another club"
           onPress={() => setChoice('create')}
         />
         <ListRow
-          icon={MailOpen}
+          leading={<ActionIcon icon={MailOpen} />}
           title="Join with an invite"
           onPress={() => setChoice('join')}
         />

@@ -13,7 +13,7 @@ export function ConfirmEmailBanner() {
     <Banner
       tone="yellow"
       icon={MailWarning}
-      message="Confirm your email, so that you can always get back into your account."
+      message="Your email isn’t confirmed yet."
       action={{
         label: 'Confirm',
         onPress: () => openCodeEntry(user.email, 'confirmEmail'),

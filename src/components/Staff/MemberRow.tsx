@@ -9,6 +9,8 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing, type Tone } from '../../theme';
 import { Avatar, Badge, Icon, Text, Touchable } from '../ui';
 
+const MIN_INLINE_BADGE_WIDTH = 360;
+
 const ROLE_TONES: Record<Role, Tone> = {
   admin: 'purple',
   editor: 'green',
@@ -38,7 +40,8 @@ interface MemberRowProps {
 
 export function MemberRow({ membership, onPress }: MemberRowProps) {
   const { role, userId } = membership;
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, width } = useWindowLayout();
+  const isStacked = hasLargeText || width < MIN_INLINE_BADGE_WIDTH;
   const isCurrentUser = useCurrentUser()?.id === userId;
   const isOwner = useActiveClub()?.ownerId === userId;
   const detail = useMemberDetail(membership);
@@ -62,9 +65,9 @@ export function MemberRow({ membership, onPress }: MemberRowProps) {
         >
           {detail}
         </Text>
-        {hasLargeText && badge}
+        {isStacked && badge}
       </View>
-      {!hasLargeText && badge}
+      {!isStacked && badge}
     </>
   );
   if (!onPress) {

@@ -8,17 +8,17 @@ import {
 import { formatCount } from '../../domain/text';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useMemberships } from '../../hooks/useMemberships';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Avatar, Card, ListRow } from '../ui';
 import { InviteStaffButton } from './InviteStaffButton';
-
-const MAX_AVATAR_COUNT = 3;
 
 /** The staff at a glance, on the Club tab. */
 export function StaffCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isAdmin } = useClubAccess();
+  const maxAvatarCount = useWindowLayout().hasLargeText ? 1 : 3;
   const memberships = useMemberships();
   const members = listMembers(memberships);
   const inviteCount = listInvites(memberships).length;
@@ -33,7 +33,7 @@ export function StaffCard() {
         subtitle={counts.filter(Boolean).join(' · ')}
         leading={
           <View style={styles.avatars}>
-            {members.slice(0, MAX_AVATAR_COUNT).map(member => (
+            {members.slice(0, maxAvatarCount).map(member => (
               <View key={member.id} style={styles.avatar}>
                 <Avatar name={getMemberName(member)} size={36} />
               </View>

@@ -16,7 +16,7 @@ export function IncludedFeatures() {
         <ListRow
           icon={FileText}
           title="Sessions and match days"
-          subtitle="Plan them, run them on the pitch, export them as PDF"
+          subtitle="Plan, run on the pitch, and export as PDF"
         />
         <ListRow
           icon={CalendarDays}

@@ -3,7 +3,7 @@ import { TRIAL_DAY_COUNT } from '../../domain/access/clubAccess';
 import type { Club } from '../../domain/documents/types';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useSubscriptionDescription } from '../../hooks/useSubscriptionDescription';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { NavyCard } from '../Club/NavyCard';
 import { Column, Text } from '../ui';
 
@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: {
     flex: 1,
     height: spacing.lg,
-    borderRadius: radii.pill,
+    borderRadius: 3,
     backgroundColor: colors.accent,
   },
   usedDay: { backgroundColor: colors.onNavy, opacity: 0.16 },
