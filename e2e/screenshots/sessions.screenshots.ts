@@ -68,7 +68,7 @@ test('sessions: builder', async ({ page, device, coach, capture }) => {
   await device.openLink(link);
   await capture('session-builder');
   await tapButton(page, /^Near-post corner, 20 min/);
-  await capture('session-entry', ['light', 'dark', 'small', 'largeText']);
+  await capture('session-entry', ['light', 'small', 'largeText']);
   await tapButton(page, 'Done');
   await tapButton(page, /^Water break/);
   await capture('session-break', ['light']);

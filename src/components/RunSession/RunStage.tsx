@@ -3,9 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { RunBlock } from '../../domain/run/runPlan';
 import { useDocument } from '../../hooks/useDocument';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { LoopingBoard } from '../BoardPlayer/LoopingBoard';
 import { Icon, Text } from '../ui';
+
+/** Below this height the board needs the room that the objectives would take. */
+const SHORT_WINDOW_HEIGHT = 640;
 
 interface RunStageProps {
   block: RunBlock;
@@ -17,7 +21,9 @@ interface RunStageProps {
 export const RunStage = memo(function RunStage({ block, note }: RunStageProps) {
   const styles = useStyles();
   const exercise = useDocument('exercise', block.exerciseId);
-  const caption = note || exercise?.objectives.join(' · ');
+  const isShort = useWindowLayout().height < SHORT_WINDOW_HEIGHT;
+  const objectives = isShort ? undefined : exercise?.objectives.join(' · ');
+  const caption = note || objectives;
   return (
     <View style={styles.stage}>
       {exercise ? (

@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   position: { marginHorizontal: spacing.sm },
   body: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.md },
   sideBySide: { flexDirection: 'row' },
-  timerColumn: { width: '44%', justifyContent: 'center' },
+  timerColumn: { width: '44%' },
 });

@@ -8,10 +8,10 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { fonts, radii, spacing, useTheme, type ColorName } from '../../theme';
 import { Row, Text } from '../ui';
 
-/** The widest that a digit is, and the tallest that the digits are, for their font size and the window. */
+/** A digit's width, as a share of its font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
-const DIGIT_HEIGHT_RATIO = 0.15;
-const MIN_DIGIT_SIZE = 64;
+/** The digits' largest font size, as a share of the window's height. */
+const DIGIT_HEIGHT_RATIOS = { portrait: 0.14, landscape: 0.28 };
 
 /** Navy on a bright fill stays readable in sunlight, and the fill shows the phase from afar. */
 function getPhase(run: RunState): { label: string; color: ColorName } {
@@ -43,7 +43,7 @@ function Counter(props: { label: string; number: number; count: number }) {
 
 export function TimerPanel({ run, now }: { run: RunState; now: number }) {
   const { colors } = useTheme();
-  const { height } = useWindowLayout();
+  const { height, isLandscape } = useWindowLayout();
   const { size, onLayout } = useLayoutSize();
   const block = getBlock(run.blocks, run.interval.blockIndex);
   const numbers = getRepetitionNumbers(block, run.interval.repIndex);
@@ -52,7 +52,7 @@ export function TimerPanel({ run, now }: { run: RunState; now: number }) {
   const clock = formatClock(Math.ceil(remainingMs / 1000));
   const fontSize = Math.min(
     (size?.width ?? Infinity) / (clock.length * DIGIT_WIDTH_RATIO),
-    Math.max(MIN_DIGIT_SIZE, height * DIGIT_HEIGHT_RATIO),
+    height * DIGIT_HEIGHT_RATIOS[isLandscape ? 'landscape' : 'portrait'],
   );
   return (
     <View style={[styles.panel, { backgroundColor: colors[phase.color] }]}>
@@ -80,7 +80,7 @@ export function TimerPanel({ run, now }: { run: RunState; now: number }) {
           </>
         )}
       </Row>
-      <View onLayout={onLayout}>
+      <View onLayout={onLayout} style={styles.clockArea}>
         <Text
           role="timer"
           color="navy"
@@ -114,6 +114,7 @@ export function TimerPanel({ run, now }: { run: RunState; now: number }) {
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
@@ -124,6 +125,7 @@ const styles = StyleSheet.create({
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+  clockArea: { flexGrow: 1, justifyContent: 'center' },
   clock: { fontFamily: fonts.headingBold, fontVariant: ['tabular-nums'] },
   track: {
     height: 10,

@@ -72,6 +72,7 @@ export function useBackgroundSignals(run: RunState): void {
     );
     return () => {
       subscription.remove();
+      // Android unmounts a backgrounded app that is swiped away, and its run goes on.
       replaceSignals(AppState.currentState !== 'background');
     };
   }, []);

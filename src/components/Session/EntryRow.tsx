@@ -3,12 +3,10 @@ import { View } from 'react-native';
 import { formatEntrySummary } from '../../domain/session/entryText';
 import type { ResolvedEntry } from '../../domain/session/resolveSession';
 import { formatClock, formatMinutes } from '../../domain/time';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon, Row, Text, Touchable, type TouchableProps } from '../ui';
 import { EntryPicture } from './EntryPicture';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useHasLimitedWidth } from './useHasLimitedWidth';
 
 interface EntryRowProps extends Pick<
   TouchableProps,
@@ -26,13 +24,12 @@ export function EntryRow({
   ...accessibilityProps
 }: EntryRowProps) {
   const styles = useStyles();
-  const { width, hasLargeText } = useWindowLayout();
+  const isStacked = useHasLimitedWidth();
   const { entry, kind, title } = resolvedEntry;
   const isRemoved = kind === 'removed';
   const startTime = formatClock(resolvedEntry.startMin);
   const duration = formatMinutes(resolvedEntry.durationMin);
   const summary = isRemoved ? 'Removed' : formatEntrySummary(resolvedEntry);
-  const isStacked = hasLargeText || width < NARROW_WINDOW_WIDTH;
   const content = (
     <>
       <Row gap="md">

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Exercise, Sport } from '../../domain/documents/types';
 import { KIND_LABELS } from '../../domain/exercise/createExercise';
 import {
@@ -13,14 +13,7 @@ import { listTags } from '../../domain/exercise/tags';
 import { sortByKey } from '../../domain/sorting';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
 import { spacing } from '../../theme';
-import {
-  Chip,
-  ChipRow,
-  Column,
-  EmptyState,
-  SearchField,
-  SportChips,
-} from '../ui';
+import { Chip, ChipRow, EmptyState, SearchField, SportChips } from '../ui';
 import { ExercisePickerRow } from './ExercisePickerRow';
 
 const KINDS: Exercise['kind'][] = ['exercise', 'setPiece'];
@@ -74,13 +67,13 @@ export function ExercisePickerList({
       <EmptyState
         icon={Shapes}
         title={`No ${noun}s yet`}
-        message="Draw one on the board, and it will be here to pick."
+        message="Draw one on the board, then add it from here."
         action={{ label: `New ${noun}`, onPress: onCreate }}
       />
     );
   }
   const filterChips = (
-    <Column gap="xs" style={styles.chips}>
+    <View style={styles.chips}>
       <SportChips
         value={filter.sport}
         onChange={chosenSport => updateFilter({ sport: chosenSport, tags: [] })}
@@ -116,7 +109,7 @@ export function ExercisePickerList({
           />
         ))}
       </ChipRow>
-    </Column>
+    </View>
   );
   return (
     <>
@@ -160,5 +153,5 @@ export function ExercisePickerList({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  chips: { gap: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  chips: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

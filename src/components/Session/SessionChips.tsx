@@ -1,7 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { TrainingSession } from '../../domain/documents/types';
 import { SPORT_LABELS, SPORTS } from '../../domain/sports';
 import { getTeamName } from '../../domain/team/teamFilter';
@@ -9,7 +8,7 @@ import { parseDateKey, toDateKey } from '../../domain/time';
 import { useLocale } from '../../hooks/useLocale';
 import { useTeams } from '../../hooks/useTeams';
 import { TeamField } from '../Teams/TeamField';
-import { Chip, DateTimeField, MenuSheet, Row } from '../ui';
+import { Chip, ChipRow, DateTimeField, MenuSheet } from '../ui';
 
 interface SessionChipsProps {
   session: TrainingSession;
@@ -25,15 +24,15 @@ export function SessionChips({ session, onChange }: SessionChipsProps) {
   const sportLabel = SPORT_LABELS[session.sport];
   if (!onChange) {
     return (
-      <Row isWrapping style={styles.chips}>
+      <ChipRow>
         <Chip icon={Calendar} label={formatDate(session.date)} />
         {teamName !== '' && <Chip icon={Users} label={teamName} />}
         <Chip label={sportLabel} />
-      </Row>
+      </ChipRow>
     );
   }
   return (
-    <Row isWrapping style={styles.chips}>
+    <ChipRow>
       <DateTimeField
         isChip
         label="Date"
@@ -67,8 +66,6 @@ export function SessionChips({ session, onChange }: SessionChipsProps) {
           onPress: () => onChange({ sport }),
         }))}
       />
-    </Row>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

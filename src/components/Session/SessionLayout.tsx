@@ -44,7 +44,7 @@ export function SessionLayout({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
     backgroundColor: colors.surface,

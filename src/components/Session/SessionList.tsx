@@ -63,7 +63,7 @@ export function SessionList({ query }: { query: string }) {
           : 'Put exercises in order, then print the plan or run it on the pitch.'
       }
       action={
-        isViewer ? undefined : { label: 'Plan a session', onPress: planSession }
+        isViewer ? undefined : { label: 'New session', onPress: planSession }
       }
     />
   );
@@ -82,7 +82,9 @@ export function SessionList({ query }: { query: string }) {
         header={draftBanner}
         empty={empty}
       />
-      {!isViewer && <AddButton label="New session" onPress={planSession} />}
+      {!isViewer && (isSearching || sessions.length > 0) && (
+        <AddButton label="New session" onPress={planSession} />
+      )}
     </>
   );
 }

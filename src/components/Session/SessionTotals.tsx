@@ -1,17 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import type { ResolvedSession } from '../../domain/session/resolveSession';
 import { formatMinutes } from '../../domain/time';
-import { spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { Column, Row, Text } from '../ui';
 import { LoadChart } from './LoadChart';
 
 function Figure({ label, value }: { label: string; value: string | number }) {
   return (
     <View accessible role="group" aria-label={`${label}, ${value}`}>
-      <Text variant="heading" style={styles.value}>
+      <Text
+        variant="heading"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>
@@ -22,7 +30,7 @@ export function SessionTotals({ resolved }: { resolved: ResolvedSession }) {
   const { entries, totalMin, exerciseCount, plannedLoad } = resolved;
   return (
     <Column gap="xs">
-      <Row isWrapping style={styles.figures}>
+      <Row isWrapping gap="xl">
         <Figure label="Total" value={formatMinutes(totalMin)} />
         <Figure
           label={exerciseCount === 1 ? 'Exercise' : 'Exercises'}
@@ -42,6 +50,5 @@ export function SessionTotals({ resolved }: { resolved: ResolvedSession }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: spacing.xl },
   value: { fontSize: 20, lineHeight: 26 },
 });

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { SessionBody } from '../../components/Session/SessionBody';
 import { SessionMenu } from '../../components/Session/SessionMenu';
+import { useHasLimitedWidth } from '../../components/Session/useHasLimitedWidth';
 import { useSessionDraft } from '../../components/Session/useSessionDraft';
 import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import {
@@ -30,6 +31,7 @@ export function SessionBuilderScreen({
   const { document: session, status, isDirty, isNew } = draft;
   const { canEdit, isViewer } = useClubAccess();
   const resolved = useResolvedSession(session);
+  const hasLimitedWidth = useHasLimitedWidth();
   const shareLink = useShareLink();
   const allowLeaving = useDiscardGuard(canEdit && isDirty, draft.discard);
   const isDeleted = status === 'deleted';
@@ -74,13 +76,8 @@ export function SessionBuilderScreen({
           }}
         />
       )}
-      {canEdit && (
-        <Button
-          isCompact
-          label="Save"
-          isDisabled={!hasUnsavedChanges}
-          onPress={saveSession}
-        />
+      {canEdit && hasUnsavedChanges && (
+        <Button isCompact label="Save" onPress={saveSession} />
       )}
       {!canEdit && !isViewer && (
         <Button
@@ -116,7 +113,7 @@ export function SessionBuilderScreen({
       <BottomBar>
         <Button
           label="Export PDF"
-          icon={FileText}
+          icon={hasLimitedWidth ? undefined : FileText}
           variant="secondary"
           onPress={() =>
             runIfNotEmpty(() =>
@@ -129,7 +126,7 @@ export function SessionBuilderScreen({
         />
         <Button
           label="Run session"
-          icon={Play}
+          icon={hasLimitedWidth ? undefined : Play}
           onPress={() =>
             runIfNotEmpty(() =>
               navigation.navigate('RunSession', { sessionId: session.id }),
