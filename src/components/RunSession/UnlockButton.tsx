@@ -1,4 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -13,15 +14,24 @@ import { RUN_CONTROL_HEIGHT } from './RunControls';
 /** Longer than a raindrop's touch. */
 const HOLD_DURATION_MS = 1200;
 
-/** Fills while it is held, and unlocks when it is full. A screen reader activates it directly. */
+/**
+ * Fills while it is held, and unlocks when it is released full, so that no finger is left
+ * on the controls that replace it. A screen reader activates it directly.
+ */
 export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
   const styles = useStyles();
+  const [isHeld, setIsHeld] = useState(false);
+  const [isFull, setIsFull] = useState(false);
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: progress.get() }],
   }));
 
-  function startFilling() {
+  useEffect(() => {
+    if (!isHeld) {
+      progress.set(withTiming(0));
+      return undefined;
+    }
     progress.set(
       withTiming(1, {
         duration: HOLD_DURATION_MS,
@@ -29,15 +39,21 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
         reduceMotion: ReduceMotion.Never,
       }),
     );
+    const timer = setTimeout(() => setIsFull(true), HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHeld, progress]);
+
+  function startHold() {
+    setIsFull(false);
+    setIsHeld(true);
   }
 
   return (
     <Touchable
       label="Hold to unlock"
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={startFilling}
-      onPressOut={() => progress.set(withTiming(0))}
-      onLongPress={() => onUnlock()}
+      onPressIn={startHold}
+      onPressOut={() => setIsHeld(false)}
+      onPress={() => isFull && onUnlock()}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => onUnlock()}
       style={styles.button}
@@ -45,7 +61,7 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
       <Animated.View style={[styles.fill, fillStyle]} />
       <Icon icon={Lock} size={22} color="onNavy" />
       <Text variant="heading" color="onNavy" maxFontSizeMultiplier={1.3}>
-        Hold to unlock
+        {isHeld && isFull ? 'Release to unlock' : 'Hold to unlock'}
       </Text>
     </Touchable>
   );
