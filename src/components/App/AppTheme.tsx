@@ -1,10 +1,18 @@
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance } from 'react-native';
 import { usePreference } from '../../hooks/usePreference';
 import { ThemeProvider, type ThemeName } from '../../theme';
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 export function useSystemThemeName(): ThemeName {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme(),
+  );
+  return colorScheme === 'dark' ? 'dark' : 'light';
 }
 
 /** Provides the theme that the coach chose in Settings. */

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
 /** A component from `lucide-react-native/icons/<name>`. */
@@ -6,6 +7,7 @@ export type IconComponent = ComponentType<{
   size?: number;
   color?: string;
   strokeWidth?: number;
+  style?: StyleProp<ViewStyle>;
 }>;
 
 interface IconProps {
@@ -16,5 +18,14 @@ interface IconProps {
 
 export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
-  return <Glyph size={size} color={colors[color]} strokeWidth={2} />;
+  return (
+    <Glyph
+      size={size}
+      color={colors[color]}
+      strokeWidth={2}
+      style={styles.icon}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

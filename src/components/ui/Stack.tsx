@@ -17,7 +17,13 @@ export function Column({
   style,
 }: StackProps) {
   return (
-    <View style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]}>
+    <View
+      style={[
+        { rowGap: spacing[gap], columnGap: spacing[gap] },
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    >
       {children}
     </View>
   );
