@@ -108,7 +108,10 @@ module.exports = [
     rules: {
       // Styles that depend on the theme or on layout are built where they are used.
       'react-native/no-inline-styles': 'off',
-      'no-void': ['error', { allowAsStatement: true }],
+      // `void` marks a promise that is deliberately not awaited.
+      'no-void': 'off',
+      // It reports `const Card = memo(function Card() {})`, which names the component.
+      '@typescript-eslint/no-shadow': 'off',
     },
   },
   restrictImports(['src/**'], []),

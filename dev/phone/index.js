@@ -1,9 +1,12 @@
-import { DevSettings, Platform } from 'react-native';
+import { DevSettings, LogBox, Platform } from 'react-native';
 import { registerPhoneApp } from '../../src/registerPhoneApp';
+import { SORTABLES_WARNING } from '../knownWarnings';
 import { createFakeBilling } from '../standIns/createFakeBilling';
 
 // The Android emulator reaches its host's loopback interface at 10.0.2.2.
 const DEVELOPMENT_HOST = Platform.OS === 'android' ? '10.0.2.2' : 'localhost';
+
+LogBox.ignoreLogs([SORTABLES_WARNING]);
 
 const billing = createFakeBilling();
 

@@ -1,10 +1,19 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
-import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import type { PdfViewProps } from '../../src/services/pdf/types';
 
 const RENDER_SCALE = 2;
+
+async function loadPdfjs() {
+  const pdfjs = await import('pdfjs-dist');
+  // A worker's own script request fails while an end-to-end test is offline.
+  const worker = await import('pdfjs-dist/build/pdf.worker.min.mjs?raw');
+  pdfjs.GlobalWorkerOptions.workerSrc ||= URL.createObjectURL(
+    new Blob([worker.default], { type: 'text/javascript' }),
+  );
+  return pdfjs;
+}
 
 /** The canvas holds the page's text as its fallback content. */
 async function renderPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
@@ -21,8 +30,7 @@ async function renderPage(page: PDFPageProxy): Promise<HTMLCanvasElement> {
 }
 
 async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
-  const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist');
-  GlobalWorkerOptions.workerSrc = workerUrl;
+  const { getDocument } = await loadPdfjs();
   const data = await (await fetch(uri)).arrayBuffer();
   const pdf = await getDocument({ data }).promise;
   const canvases = await Promise.all(

@@ -10,19 +10,25 @@ import {
   type RunningServer,
 } from './processes';
 
-function createViteCommand(args: string[], serverUrl: string): Command {
+type BuildMode = 'development' | 'production';
+
+function createViteCommand(
+  args: string[],
+  serverUrl: string,
+  mode: BuildMode = 'development',
+): Command {
   return createPackageCommand(
     'vite',
     [
       ...args,
       '--config=dev/preview/vite.config.mts',
-      '--mode=development',
+      `--mode=${mode}`,
       '--logLevel=warn',
     ],
     {
       CHALKLINE_SERVER_URL: serverUrl,
       CHROMIUM_PATH: findChromium(),
-      NODE_ENV: 'development',
+      NODE_ENV: mode,
     },
   );
 }
@@ -40,13 +46,14 @@ export function startLivePreview(
   return startServer(command, { port, readyPath: '/', isVerbose: true });
 }
 
-/** Bundles the preview, with React's development warnings, and serves it. */
+/** Bundles the preview and serves it. Only `development` has React's warnings. */
 export async function startBundledPreview(
   name: string,
   serverUrl: string,
+  mode: BuildMode,
 ): Promise<RunningServer> {
   const outputArg = `--outDir=${join(CACHE_DIRECTORY, `preview-${name}`)}`;
-  await runCommand(createViteCommand(['build', outputArg], serverUrl));
+  await runCommand(createViteCommand(['build', outputArg], serverUrl, mode));
   const port = await findFreePort();
   const args = ['preview', outputArg, ...getListenArgs(port)];
   return startServer(createViteCommand(args, serverUrl), {

@@ -13,7 +13,8 @@ export default async function startServers(config: FullConfig) {
   }
   const suiteName = basename(config.rootDir);
   const api = await startTestApiServer(suiteName);
-  const preview = await startBundledPreview(suiteName, api.url);
+  const mode = suiteName === 'benchmarks' ? 'production' : 'development';
+  const preview = await startBundledPreview(suiteName, api.url, mode);
   process.env.E2E_SERVER_URL = api.url;
   process.env.E2E_PREVIEW_URL = preview.url;
   return () => Promise.all([api.stop(), preview.stop()]);

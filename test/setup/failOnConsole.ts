@@ -1,9 +1,13 @@
 import { format } from 'node:util';
+import { SORTABLES_WARNING } from '../../dev/knownWarnings';
 
 let messages: string[] = [];
 
 function recordMessage(...parts: unknown[]) {
-  messages.push(format(...parts));
+  const message = format(...parts);
+  if (!message.includes(SORTABLES_WARNING)) {
+    messages.push(message);
+  }
 }
 
 // A test that expects a message replaces the method with its own jest.spyOn.

@@ -1,8 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// Reanimated's useScrollOffset needs a native view tag, which the mock does not have.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
