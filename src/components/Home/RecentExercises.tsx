@@ -60,17 +60,18 @@ export function RecentExercises({ sport }: { sport: Sport }) {
 
 function ExerciseGrid({ exercises }: { exercises: ExerciseSummary[] }) {
   const { size, onLayout } = useLayoutSize();
-  const gridWidth = size?.width ?? 0;
+  const { width } = useWindowLayout();
+  // Until it is measured, the grid is the second of two padded columns.
+  const gridWidth = size?.width ?? (width - 3 * spacing.lg) / 2;
   const columnCount = gridWidth >= 3 * MIN_GRID_CARD_WIDTH ? 3 : 2;
   const cardWidth = Math.floor((gridWidth + CARD_GAP) / columnCount - CARD_GAP);
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      {size &&
-        exercises.map(exercise => (
-          <View key={exercise.id}>
-            <ExerciseCard exercise={exercise} width={cardWidth} />
-          </View>
-        ))}
+      {exercises.map(exercise => (
+        <View key={exercise.id}>
+          <ExerciseCard exercise={exercise} width={cardWidth} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg },
   stripContent: { gap: CARD_GAP, paddingHorizontal: spacing.lg },
   grid: {
-    minHeight: CARD_WIDTH,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: CARD_GAP,

@@ -1,0 +1,35 @@
+import { findLastSession, listFrequentLocations } from './suggestions';
+
+function buildSession(date, fields = {}) {
+  return { date, team: '', exerciseIds: ['rondo'], updatedAt: '', ...fields };
+}
+
+test('the last session is not one that is planned for later', () => {
+  const earlier = buildSession('2027-01-07');
+
+  expect(
+    findLastSession([buildSession('2027-01-19'), earlier], '2027-01-12', {}),
+  ).toBe(earlier);
+});
+
+test('the last session is not an empty one', () => {
+  const empty = buildSession('2027-01-07', { exerciseIds: [] });
+
+  expect(findLastSession([empty], '2027-01-12', {})).toBeUndefined();
+});
+
+test('a team with no session of its own gets the club’s last', () => {
+  const session = buildSession('2027-01-07', { team: 'U17' });
+
+  expect(findLastSession([session], '2027-01-12', { team: 'U15' })).toBe(
+    session,
+  );
+});
+
+test('locations are suggested most used first, without the blank one', () => {
+  const events = ['Hall', '', '', 'Pitch 2', 'Pitch 2'].map(location => ({
+    location,
+  }));
+
+  expect(listFrequentLocations(events)).toEqual(['Pitch 2', 'Hall']);
+});
