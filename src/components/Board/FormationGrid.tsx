@@ -80,7 +80,11 @@ export function FormationGrid({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.xs,
+  },
   tile: {
     width: '33.33%',
     gap: spacing.xs,

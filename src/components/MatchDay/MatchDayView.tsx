@@ -23,6 +23,7 @@ import { LineUpBoard } from './LineUpBoard';
 import { LineUpLists } from './LineUpLists';
 import { LineUpShortcuts } from './LineUpShortcuts';
 import { MatchActions } from './MatchActions';
+import { MatchFormationSheet } from './MatchFormationSheet';
 import { MatchHeading } from './MatchHeading';
 import { MatchNotes } from './MatchNotes';
 import { SelectionSheet } from './SelectionSheet';
@@ -31,6 +32,8 @@ import { useLineUp } from './useLineUp';
 
 /** In a shorter window the heading scrolls with the content. */
 const MIN_FIXED_HEADING_HEIGHT = 700;
+/** In a narrower window the line-up's count would wrap its tab. */
+const MIN_TAB_COUNT_WIDTH = 360;
 
 type Tab = 'formation' | 'lineUp' | 'notes';
 
@@ -49,12 +52,14 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
   const { width, height, hasLargeText } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<Tab>('formation');
+  const [isChoosingFormation, setIsChoosingFormation] = useState(false);
   const lineUp = useLineUp(matchDay, draft.save);
   const { squad, team, players } = lineUp;
   const subtitle = [formatDate(matchDay.date), team?.name ?? matchDay.team]
     .filter(Boolean)
     .join(' · ');
   const isHeadingFixed = height >= MIN_FIXED_HEADING_HEIGHT && !hasLargeText;
+  const hasRoomForCount = width >= MIN_TAB_COUNT_WIDTH && !hasLargeText;
   const editDetails = () =>
     guardEdit(() =>
       navigation.navigate('MatchDetails', { matchSetupId: matchDay.id }),
@@ -72,9 +77,7 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
         matchDay={matchDay}
         subtitle={subtitle}
         onEditDetails={editDetails}
-        onSelectFormation={formation =>
-          draft.save(current => setFormation(current, players, formation))
-        }
+        onEditFormation={() => guardEdit(() => setIsChoosingFormation(true))}
       />
       <SegmentedControl<Tab>
         value={tab}
@@ -83,7 +86,9 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
           { value: 'formation', label: 'Formation' },
           {
             value: 'lineUp',
-            label: `Line-up ${listStarters(squad).length}/${squad.positions.length}`,
+            label: hasRoomForCount
+              ? `Line-up ${listStarters(squad).length}/${squad.positions.length}`
+              : 'Line-up',
           },
           { value: 'notes', label: 'Notes' },
         ]}
@@ -136,6 +141,14 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
         )}
       </ScrollContent>
       <SelectionSheet lineUp={lineUp} />
+      <MatchFormationSheet
+        matchDay={matchDay}
+        isOpen={isChoosingFormation}
+        onSelect={formation =>
+          draft.save(current => setFormation(current, players, formation))
+        }
+        onClose={() => setIsChoosingFormation(false)}
+      />
     </Screen>
   );
 }

@@ -1,21 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MatchSetup } from '../../domain/documents/types';
-import type { Formation } from '../../domain/formations/types';
-import { listMatchFormations } from '../../domain/matchDay/matchFormat';
 import { getMatchTitle } from '../../domain/matchDay/matchDayEdits';
 import { useClubAccess } from '../../hooks/useClubAccess';
-import { useEditGuard } from '../../hooks/useEditGuard';
 import { MIN_TOUCH_SIZE } from '../../theme';
-import { FormationGrid } from '../Board/FormationGrid';
-import { Chip, Row, Sheet, Text, Touchable } from '../ui';
+import { Chip, Row, Text, Touchable } from '../ui';
 
 interface MatchHeadingProps {
   matchDay: MatchSetup;
   subtitle: string;
   onEditDetails: () => void;
-  onSelectFormation: (formation: Formation) => void;
+  onEditFormation: () => void;
 }
 
 /** The opponent and the date, beside the formation's chip. */
@@ -23,13 +18,10 @@ export function MatchHeading({
   matchDay,
   subtitle,
   onEditDetails,
-  onSelectFormation,
+  onEditFormation,
 }: MatchHeadingProps) {
   const { isViewer } = useClubAccess();
-  const guardEdit = useEditGuard();
-  const [isChoosing, setIsChoosing] = useState(false);
-  const formations = useMemo(() => listMatchFormations(matchDay), [matchDay]);
-  const { sport, surface, formationName } = matchDay;
+  const { formationName } = matchDay;
   const title = getMatchTitle(matchDay);
   const texts = (
     <>
@@ -67,24 +59,8 @@ export function MatchHeading({
         label={formationName ?? 'Formation'}
         accessibilityLabel={`Formation: ${formationName ?? 'none'}`}
         trailingIcon={ChevronDown}
-        onPress={() => guardEdit(() => setIsChoosing(true))}
+        onPress={onEditFormation}
       />
-      <Sheet
-        title="Formation"
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
-      >
-        <FormationGrid
-          sport={sport}
-          surface={surface}
-          formations={formations}
-          selectedName={formationName}
-          onSelect={formation => {
-            onSelectFormation(formation);
-            setIsChoosing(false);
-          }}
-        />
-      </Sheet>
     </Row>
   );
 }

@@ -131,7 +131,7 @@ export const FORMATIONS_BY_KIND: Record<
     defineSet(
       'defence',
       '6-0',
-      '2 3 -7.8 | 3 6.2 -5.2 | 4 7.6 -1.8 | 5 7.6 1.8 | 6 6.2 5.2 | 7 3 7.8',
+      '2 2.6 -8 | 3 6.2 -5.8 | 4 7.8 -2.1 | 5 7.8 2.1 | 6 6.2 5.8 | 7 2.6 8',
     ),
     defineSet(
       'defence',

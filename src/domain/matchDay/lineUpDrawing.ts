@@ -1,16 +1,17 @@
 import type { BoardItem } from '../documents/types';
+import { fitPlayerName } from '../shapes/playerShapes';
 import { buildPoster } from '../shapes/posterShapes';
 import type { Drawing } from '../shapes/types';
-import { getSurfaceGeometry } from '../surfaces/geometry';
+import { getSurfaceGeometry, type Point } from '../surfaces/geometry';
 import {
   createBoundsViewport,
   getViewBounds,
   measureItemBounds,
   positionInterval,
+  projectPoint,
   type Viewport,
 } from '../surfaces/viewport';
 import { getMatchTitle } from './matchDayEdits';
-import { isPositionToken } from './matchFormat';
 import {
   listMembers,
   readSquad,
@@ -25,6 +26,7 @@ const TOKEN_RADIUS_RATIO = 0.044;
 const PADDING_TOKEN_RADII = 3;
 const MIN_HEIGHT_RATIO = 0.85;
 const MAX_HEIGHT_RATIO = 1.3;
+const PLATE_HEIGHT_TOKEN_RADII = 1.1;
 const POSTER_WIDTH = 400;
 
 function getSurname(name: string): string {
@@ -45,22 +47,16 @@ export function getShortName({ name }: Member, squad: Squad): string {
   return format && name.includes(' ') ? format(name) : name;
 }
 
-/** The formation board's items, with current shirt numbers and short names. */
-export function listLineUpItems(matchDay: MatchDay, squad: Squad): BoardItem[] {
-  return writeSquad(matchDay, squad).formationFrame.items.map(item =>
-    isPositionToken(item) && item.playerName
-      ? { ...item, playerName: getShortName({ name: item.playerName }, squad) }
-      : item,
-  );
-}
-
 /** A portrait view of the part of the surface that the line-up covers. Its height follows from `width`. */
 export function createLineUpViewport(
   matchDay: MatchDay,
   width: number,
 ): Viewport {
   const geometry = getSurfaceGeometry(matchDay.sport, matchDay.surface);
-  const items = listLineUpItems(matchDay, readSquad(matchDay, []));
+  const { items } = writeSquad(
+    matchDay,
+    readSquad(matchDay, []),
+  ).formationFrame;
   const view = getViewBounds(geometry);
   const content = measureItemBounds(geometry, items);
   const tokenRadius = width * TOKEN_RADIUS_RATIO;
@@ -68,7 +64,7 @@ export function createLineUpViewport(
   const contentLength = content.maxX - content.minX;
   const contentHalfWidth = Math.max(-content.minY, content.maxY);
   const scale = Math.min(
-    width / (view.maxY - view.minY),
+    width / (geometry.width + geometry.margin),
     (width / 2 - padding * 0.8) / contentHalfWidth,
     (width * MAX_HEIGHT_RATIO - 2 * padding) / contentLength,
   );
@@ -88,7 +84,46 @@ export function createLineUpViewport(
   };
 }
 
-export function formatMember({ number, name }: Member): string {
+/** The width that the name plate at `center` can take without touching a neighbor's, or the board's edge. */
+function measurePlateRoom(
+  center: Point,
+  centers: readonly Point[],
+  { width, tokenRadius }: Viewport,
+): number {
+  const gaps = centers
+    .filter(
+      other =>
+        other !== center &&
+        Math.abs(other.y - center.y) < tokenRadius * PLATE_HEIGHT_TOKEN_RADII,
+    )
+    .map(other => Math.abs(other.x - center.x));
+  return Math.min(2 * center.x, 2 * (width - center.x), ...gaps);
+}
+
+/** The formation board's items, with current shirt numbers, and names short enough not to overlap. */
+export function listLineUpItems(matchDay: MatchDay, squad: Squad): BoardItem[] {
+  // Everything scales with the viewport's width, so any width gives the same names.
+  const viewport = createLineUpViewport(matchDay, POSTER_WIDTH);
+  const placedItems = writeSquad(matchDay, squad).formationFrame.items.map(
+    item => ({ item, center: projectPoint(viewport, item) }),
+  );
+  const centers = placedItems
+    .filter(({ item }) => item.playerName)
+    .map(({ center }) => center);
+  return placedItems.map(({ item, center }) => {
+    if (!item.playerName) {
+      return item;
+    }
+    const name = getShortName({ name: item.playerName }, squad);
+    const room = measurePlateRoom(center, centers, viewport);
+    return {
+      ...item,
+      playerName: fitPlayerName(name, room, viewport.tokenRadius),
+    };
+  });
+}
+
+function formatMember({ number, name }: Member): string {
   return number === undefined ? name : `${number} ${name}`;
 }
 

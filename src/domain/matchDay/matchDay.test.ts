@@ -6,7 +6,11 @@ import {
   PLAYERS,
 } from '../../../test/matchDayFixtures';
 import { getFormations } from '../formations/formations';
-import { buildLineUpPoster, getShortName } from './lineUpDrawing';
+import {
+  buildLineUpPoster,
+  getShortName,
+  listLineUpItems,
+} from './lineUpDrawing';
 import { dropMember, findDropSpot, layOutLineUp } from './lineUpLayout';
 import {
   copyLineUp,
@@ -285,6 +289,24 @@ describe('the drawing', () => {
     expect(
       listMembers(squad).map(member => getShortName(member, squad)),
     ).toEqual(['Roth', 'A. Silva', 'Bea Silva', 'Bia Silva', 'Pelé']);
+  });
+
+  test('shortens a name only where its plate has no room', () => {
+    const players = [...'ABCDEFG'].map(letter => ({
+      id: letter,
+      name: `${letter}apadopoulos`,
+    }));
+    const matchDay = buildFilledMatchDay(
+      { sport: 'handball', teamSize: 7 },
+      players,
+    );
+    const names = listLineUpItems(matchDay, readSquad(matchDay, players)).map(
+      item => item.playerName,
+    );
+    expect([names[0], names[3]]).toEqual([
+      'Aapadopoulos',
+      expect.stringMatching(/^Dapa.*…$/),
+    ]);
   });
 
   test('the shared image does not say who is unavailable', () => {

@@ -45,6 +45,7 @@ const PRINT_BIBS: Record<PlayerType, Bib> = {
 };
 
 const MAX_BIB_LABEL_LENGTH = 3;
+const MIN_NAME_LENGTH = 5;
 const MAX_NAME_LENGTH = 12;
 const NAME_FONT_RATIO = 0.74;
 const NAME_OFFSET_RATIO = 1.78;
@@ -73,6 +74,21 @@ function splitLabel({ label = '', playerName }: BoardItem) {
     bibText: (isShort ? characters : characters.slice(0, 1)).join(''),
     plateText: ellipsize(name, MAX_NAME_LENGTH),
   };
+}
+
+/** Shortens `name` until its plate is at most `maxWidth` wide, down to `MIN_NAME_LENGTH`. */
+export function fitPlayerName(
+  name: string,
+  maxWidth: number,
+  radius: number,
+): string {
+  const measureWidth = (length: number) =>
+    measurePlate([ellipsize(name, length)], radius * NAME_FONT_RATIO).width;
+  let length = MAX_NAME_LENGTH;
+  while (length > MIN_NAME_LENGTH && measureWidth(length) > maxWidth) {
+    length -= 1;
+  }
+  return ellipsize(name, length);
 }
 
 export function getPlayerExtent(player: BoardItem, radius: number): number {

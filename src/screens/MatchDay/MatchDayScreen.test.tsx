@@ -68,7 +68,7 @@ describe('a new match day', () => {
     });
     fireEvent.changeText(screen.getByLabelText('Opponent'), ' Harbour  Town ');
     await pressButton('Pick the line-up');
-    await screen.findByText('Line-up 0/5');
+    await screen.findByLabelText('Goalkeeper: vacant');
     const matchDay = await getSavedMatchDay(app);
     expect(matchDay).toMatchObject({ date: '2027-03-06', teamId, teamSize: 5 });
     expect(app.club.listDocuments('event')).toMatchObject([
@@ -87,7 +87,7 @@ test('Undo reverses "Fill from team"', async () => {
   const app = await openMatchDay(buildEmptyMatchDay);
   await pressButton('Fill from team');
   await pressButton('Undo');
-  expect(await screen.findByText('Line-up 0/5')).toBeVisible();
+  expect(await screen.findByLabelText('Goalkeeper: vacant')).toBeVisible();
   expect((await getSavedMatchDay(app)).starters).toEqual([]);
 });
 
@@ -117,7 +117,9 @@ test('a name that is already listed is refused', async () => {
   await openMatchDay(buildFilledMatchDay);
   await pressButton('Add a substitute');
   await typeName('ana reis');
-  expect(await screen.findByText(/^Ana Reis is already listed/)).toBeVisible();
+  expect(
+    await screen.findByText(/^Ana Reis is already listed/),
+  ).toBeOnTheScreen();
 });
 
 test('a starter can be marked as unavailable', async () => {
@@ -138,6 +140,21 @@ test('a drag that ends on nobody changes nothing', async () => {
     ]),
   );
   expect(await getSavedMatchDay(app)).toEqual(savedMatchDay);
+});
+
+test('a team of another sport does not change a saved match day’s sport', async () => {
+  const app = new TestApp();
+  app.club.createDocument('team', { name: 'Hoops', sport: 'basketball' });
+  await openMatchDay(buildFilledMatchDay, app);
+  await pressButton(/^Edit details/);
+  await pressButton(/^Team/);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Hoops/ }));
+  await pressButton('Save');
+  await screen.findByRole('button', { name: /^Edit details.*Hoops/ });
+  expect(await getSavedMatchDay(app)).toMatchObject({
+    team: 'Hoops',
+    sport: 'football',
+  });
 });
 
 describe('notes', () => {

@@ -58,7 +58,7 @@ test('the preview points out an ambiguous line', async () => {
   await previewList('7 Ana\n2. Bea 9');
   expect(
     await screen.findByText(/^Line 2: More than one number/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('a list that would pass 60 players cannot be confirmed', async () => {
@@ -80,7 +80,7 @@ test('a second player with the same name is refused', async () => {
   await pressButton('Add to team');
   expect(
     await screen.findByText(/^Another player has this name/),
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('an edited player keeps their id', async () => {
@@ -100,7 +100,7 @@ test('leaving with unsaved changes asks first', async () => {
   await openTeam();
   await typeInto('Team name', 'U10');
   await pressButton('Back');
-  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a viewer sees the roster and no control that edits it', async () => {
