@@ -20,13 +20,13 @@ export type PrintedEntry = ResolvedEntry<Exercise> & {
 };
 
 export const DETAILED_STYLES = `${EXERCISE_STYLES}
-.schedule th { padding: 0 8px 4px 0; text-align: left; white-space: nowrap; }
-.schedule td { padding: 4px 8px 4px 0; border-top: 1px solid #D5D8DF; vertical-align: top; }
+.schedule th { padding: 0 14px 4px 0; text-align: left; white-space: nowrap; }
+.schedule td { padding: 4px 14px 4px 0; border-top: 1px solid #D5D8DF; vertical-align: top; }
 .schedule .short { width: 1%; white-space: nowrap; }
-.schedule .end { padding: 4px 0 4px 8px; text-align: right; }
+.schedule .end { padding-right: 0; padding-left: 14px; text-align: right; }
 .meter { display: inline-block; width: 40px; height: 7px; margin-right: 6px; border: 1px solid #0E1734; border-radius: 2px; }
 .meter i { display: block; height: 100%; background: #0E1734; }
-.exercise { padding-top: 14px; }
+.exercise { padding-top: 22px; }
 .figure h2 { color: #0E1734; text-align: right; }
 .exercise-heading { padding-top: 8px; border-top: 1.5px solid #0E1734; }
 .number { width: 34px; }

@@ -113,3 +113,11 @@ test('the detailed layout draws every frame', () => {
 test('the compact layout draws one frame of each exercise', () => {
   expect(countDiagrams(renderHtml('compact', [rondo, rondo]))).toBe(2);
 });
+
+test('a description keeps its line breaks and gains none', () => {
+  const exercise = buildExercise({ description: 'Two touches.\nThen one.' });
+
+  expect(renderHtml('detailed', [exercise])).toContain(
+    '>Two touches.\nThen one.<',
+  );
+});

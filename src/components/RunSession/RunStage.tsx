@@ -18,7 +18,10 @@ interface RunStageProps {
 }
 
 /** The current exercise, playing in a loop, or the name of a break. */
-export const RunStage = memo(function RunStage({ block, note }: RunStageProps) {
+export const RunStage = memo(function RunStageContent({
+  block,
+  note,
+}: RunStageProps) {
   const styles = useStyles();
   const exercise = useDocument('exercise', block.exerciseId);
   const isShort = useWindowLayout().height < SHORT_WINDOW_HEIGHT;
