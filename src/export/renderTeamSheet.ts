@@ -5,13 +5,12 @@ import {
 } from '../domain/matchDay/lineUpDrawing';
 import { getMatchTitle } from '../domain/matchDay/matchDayEdits';
 import {
-  listStarters,
   readSquad,
   type MatchDay,
   type Member,
 } from '../domain/matchDay/squad';
 import { buildFrameShapes } from '../domain/shapes/frameShapes';
-import { ellipsize } from '../domain/shapes/textShapes';
+import { ellipsize, estimateTextWidth } from '../domain/shapes/textShapes';
 import { SPORT_LABELS } from '../domain/sports';
 import { renderDiagram, renderGrid } from './diagrams';
 import { createFileName } from './fileName';
@@ -27,14 +26,16 @@ import {
 const BOARD_WIDTH = 360;
 const MAX_DRAWN_SET_PIECE_COUNT = 4;
 const MAX_SUB_ROW_COUNT = 9;
-const MAX_LIST_LENGTH = 420;
-const MAX_NOTES_LINE_COUNT = 10;
-const NOTES_LINE_LENGTH = 105;
+const MAX_LIST_LENGTH = 250;
+const NOTES_LINE_COUNT = 18;
+const NOTES_LINE_COUNT_UNDER_SET_PIECES = 8;
+/** The width of the page's text, in multiples of the font size. */
+const NOTES_LINE_WIDTH_EMS = 62;
 
 const STYLES = `
 h1 { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; max-width: 460px; }
 .sheet { table-layout: fixed; }
-.sheet > .diagram { width: 49%; padding: 14px 18px 0 0; }
+.formation { width: 48%; padding: 14px 18px 0 0; }
 .players { table-layout: fixed; }
 .players td { padding: 1px 0; border-bottom: 1px solid #DDE0E6; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 .players .number { width: 28px; font-weight: 700; }
@@ -45,6 +46,8 @@ h1 { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; max-width: 
 .set-pieces > * { padding-right: 6px; }
 .set-pieces figcaption { font-size: 10px; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 `;
+
+type ListedMember = Omit<Member, 'number'> & { number?: number | string };
 
 export interface TeamSheet {
   matchDay: MatchDay;
@@ -61,7 +64,7 @@ function renderNames(names: readonly string[]): HtmlValue {
 /** A table of the first `rowCount` members. The rest follow as a line of names. */
 function renderMembers(
   heading: string,
-  members: readonly Member[],
+  members: readonly ListedMember[],
   rowCount = members.length,
 ): HtmlValue {
   const rows = members.slice(0, rowCount).map(
@@ -105,17 +108,19 @@ function renderSetPieces(setPieces: readonly Exercise[]): HtmlValue {
   );
 }
 
-/** Cuts `notes` to the lines that the page has room for, and says so. */
-function shortenNotes(notes: string): string {
+/** Cuts `notes` to `maxLineCount` printed lines, and says so. */
+function shortenNotes(notes: string, maxLineCount: number): string {
   const keptParagraphs: string[] = [];
-  let freeLineCount = MAX_NOTES_LINE_COUNT;
+  let freeLineCount = maxLineCount;
   for (const paragraph of notes.split('\n').filter(line => line.trim())) {
-    const lineCount = Math.ceil(paragraph.length / NOTES_LINE_LENGTH);
+    const lineCount = Math.ceil(
+      estimateTextWidth(paragraph, 1) / NOTES_LINE_WIDTH_EMS,
+    );
     if (lineCount > freeLineCount) {
-      const start =
-        freeLineCount > 0
-          ? [ellipsize(paragraph, freeLineCount * NOTES_LINE_LENGTH)]
-          : [];
+      const keptLength = Math.floor(
+        (paragraph.length * freeLineCount) / lineCount,
+      );
+      const start = keptLength > 0 ? [ellipsize(paragraph, keptLength)] : [];
       return [
         ...keptParagraphs,
         ...start,
@@ -136,8 +141,16 @@ export function renderTeamSheetPrintout(
   const viewport = createLineUpViewport(matchDay, BOARD_WIDTH);
   const items = listLineUpItems(matchDay, squad);
   const shapes = buildFrameShapes(viewport, { items }, 'print');
+  // A starter with no shirt number is listed under their token's label.
+  const starters = squad.positions.flatMap(({ token, member }) =>
+    member
+      ? [{ ...member, number: items.find(({ id }) => id === token.id)?.label }]
+      : [],
+  );
   const title = getMatchTitle(matchDay);
   const { formationName, team, date, sport, notes } = matchDay;
+  const notesLineCount =
+    setPieces.length > 0 ? NOTES_LINE_COUNT_UNDER_SET_PIECES : NOTES_LINE_COUNT;
   const page = {
     title,
     kindLabel: 'Team sheet',
@@ -147,15 +160,19 @@ export function renderTeamSheetPrintout(
       : [],
     styles: STYLES,
     body: html`<div class="row sheet">
-        <div class="diagram">${renderDrawing({ size: viewport, shapes })}</div>
-        <div>
-          ${renderMembers('Starting line-up', listStarters(squad))}
-          ${renderMembers('Substitutes', squad.subs, MAX_SUB_ROW_COUNT)}
+        <div class="formation">
+          <div class="diagram">
+            ${renderDrawing({ size: viewport, shapes })}
+          </div>
           ${renderMembers('Unavailable', squad.unavailable, 0)}
+        </div>
+        <div>
+          ${renderMembers('Starting line-up', starters)}
+          ${renderMembers('Substitutes', squad.subs, MAX_SUB_ROW_COUNT)}
         </div>
       </div>
       ${renderSetPieces(setPieces)}
-      ${renderTextSection('Notes', shortenNotes(notes))}`,
+      ${renderTextSection('Notes', shortenNotes(notes, notesLineCount))}`,
   };
   return {
     html: renderPage(page, context),

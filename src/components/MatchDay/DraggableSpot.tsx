@@ -12,7 +12,7 @@ import { Touchable } from '../ui';
 const DRAG_START_DISTANCE = 4;
 
 export interface SpotDrag {
-  /** The dragged player's center, in the layout's coordinates. */
+  /** The finger's position, in the layout's coordinates. */
   point: SharedValue<Point>;
   onStart: (spot: Spot) => void;
   /** `point` is undefined when the system cancelled the drag. */
@@ -54,14 +54,14 @@ export function DraggableSpot({
   if (drag) {
     const { point, onStart, onEnd } = drag;
     pan
-      .onStart(() => {
+      .onStart(({ x, y }) => {
         'worklet';
-        point.set({ x: spot.x, y: spot.y });
+        point.set({ x: frame.left + x, y: frame.top + y });
         scheduleOnRN(onStart, spot);
       })
-      .onUpdate(({ translationX, translationY }) => {
+      .onUpdate(({ x, y }) => {
         'worklet';
-        point.set({ x: spot.x + translationX, y: spot.y + translationY });
+        point.set({ x: frame.left + x, y: frame.top + y });
       })
       .onEnd((_, isCompleted) => {
         'worklet';

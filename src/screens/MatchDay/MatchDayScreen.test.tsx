@@ -135,8 +135,8 @@ test('a drag that ends on nobody changes nothing', async () => {
   await act(async () =>
     fireGestureHandler(getByGestureTestId('seat-0'), [
       { state: State.ACTIVE },
-      { translationY: 900 },
-      { state: State.END, translationY: 900 },
+      { y: 900 },
+      { state: State.END, y: 900 },
     ]),
   );
   expect(await getSavedMatchDay(app)).toEqual(savedMatchDay);
