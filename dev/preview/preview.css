@@ -152,3 +152,8 @@ textarea {
   margin: 12px auto;
   box-shadow: 0 1px 6px #0003;
 }
+
+/* A phone moves a view without repainting it. A browser does so only for a layer of its own. */
+[data-testid^='token-'] {
+  will-change: transform, opacity;
+}

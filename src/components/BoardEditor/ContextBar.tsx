@@ -1,14 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Square from 'lucide-react-native/icons/square';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { isBoardEmpty } from '../../domain/board/frameEdits';
 import { getToolHint } from '../../domain/boardInput/tools';
 import { SPORT_LABELS } from '../../domain/sports';
 import { spacing } from '../../theme';
-import { LoopButton, SpeedButton } from '../BoardPlayer/PlaybackControls';
+import {
+  LoopButton,
+  SpeedButton,
+  StopButton,
+} from '../BoardPlayer/PlaybackControls';
 import { Scrubber } from '../BoardPlayer/Scrubber';
 import type { Playback } from '../BoardPlayer/usePlayback';
 import { Chip, IconButton } from '../ui';
@@ -39,7 +42,7 @@ function BarContent({
   if (playback) {
     return (
       <>
-        <IconButton label="Stop" icon={Square} onPress={onStopPlayback} />
+        <StopButton onPress={onStopPlayback} />
         <Scrubber playback={playback} />
         <SpeedButton playback={playback} />
         <LoopButton playback={playback} />

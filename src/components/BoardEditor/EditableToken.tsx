@@ -1,6 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { describeItem } from '../../domain/board/describeItem';
 import { isPlayer } from '../../domain/board/items';
 import type { Drag } from '../../domain/boardInput/drag';
@@ -37,13 +41,18 @@ export const EditableToken = memo(function EditableToken({
     carrierItemId === undefined
       ? { x: 0, y: 0 }
       : getCarriedBallOffset(viewport);
-  const style = useAnimatedStyle(() => {
+  // It stays undefined while another item is dragged, so this token's style is not recomputed.
+  const ownDrag = useDerivedValue(() => {
     const current = drag.get();
-    const isDragged = current?.itemId === id;
-    const isCarried =
-      carrierItemId !== undefined && current?.itemId === carrierItemId;
-    const { x, y } =
-      current && (isDragged || isCarried) ? current.point : center;
+    const draggedId = current?.itemId;
+    return draggedId !== undefined &&
+      (draggedId === id || draggedId === carrierItemId)
+      ? current
+      : undefined;
+  });
+  const style = useAnimatedStyle(() => {
+    const isDragged = ownDrag.get()?.itemId === id;
+    const { x, y } = ownDrag.get()?.point ?? center;
     return {
       transform: [
         { translateX: isDragged ? x : x + offset.x },

@@ -1,14 +1,20 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Board, Frame } from '../../domain/documents/types';
+import { buildBoardDrawing } from '../../domain/shapes/boardDrawing';
+import { mergeShapes } from '../../domain/shapes/mergeShapes';
 import { createThemedStyles, fonts, radii } from '../../theme';
-import { BoardThumbnail } from '../Board/BoardThumbnail';
+import { ShapeCanvas } from '../Board/ShapeCanvas';
 import { Text, Touchable } from '../ui';
 
 export const FRAME_TILE_SIZE = { width: 62, height: 52 };
 
 const BORDER_WIDTH = 2;
 const CAPTION_HEIGHT = 15;
+const DRAWING_SIZE = {
+  width: FRAME_TILE_SIZE.width - 2 * BORDER_WIDTH,
+  height: FRAME_TILE_SIZE.height - 2 * BORDER_WIDTH - CAPTION_HEIGHT,
+};
 const FRAME_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
   { name: 'moveLater', label: 'Move later' },
@@ -35,8 +41,12 @@ export const FrameTile = memo(function FrameTile({
 }: FrameTileProps) {
   const styles = useStyles();
   const { index } = frame;
-  const board = useMemo(
-    () => ({ sport, surface, frames: [frame] }),
+  const shapes = useMemo(
+    () =>
+      mergeShapes(
+        buildBoardDrawing({ sport, surface, frames: [frame] }, DRAWING_SIZE)
+          .shapes,
+      ),
     [frame, sport, surface],
   );
   const timing = index === 0 ? 'Start' : formatFrameDuration(frame.durationMs);
@@ -53,11 +63,7 @@ export const FrameTile = memo(function FrameTile({
       style={[styles.tile, isCurrent && styles.currentTile]}
     >
       <View style={styles.clip}>
-        <BoardThumbnail
-          board={board}
-          width={FRAME_TILE_SIZE.width - 2 * BORDER_WIDTH}
-          height={FRAME_TILE_SIZE.height - 2 * BORDER_WIDTH - CAPTION_HEIGHT}
-        />
+        <ShapeCanvas size={DRAWING_SIZE} shapes={shapes} />
         <Text
           color={isCurrent ? 'onNavy' : 'onNavySecondary'}
           align="center"

@@ -1,7 +1,11 @@
 import { useEffect, useState } from 'react';
+import type { Frame } from '../../domain/documents/types';
+import { buildTimeline } from '../../domain/playback/buildTimeline';
 import { showFlash } from '../../services/flashMessage';
 import { END_HOLD_MS, usePlayback } from '../BoardPlayer/usePlayback';
 import type { BoardEditor } from './useBoardEditor';
+
+const NO_FRAMES: readonly Frame[] = [];
 
 /** Playback inside the editor. The board returns to editing at the end, or at any edit or change of frame or tool. */
 export function useEditorPlayback({
@@ -10,8 +14,6 @@ export function useEditorPlayback({
   tool,
   selectItem,
 }: BoardEditor) {
-  const playback = usePlayback(board.frames);
-  const { timeline, isPlaying, hasEnded, play, pause, seek } = playback;
   const [startState, setStartState] =
     useState<Pick<BoardEditor, 'board' | 'frameIndex' | 'tool'>>();
   const isActive =
@@ -21,6 +23,10 @@ export function useEditorPlayback({
   if (startState && !isActive) {
     setStartState(undefined);
   }
+
+  // The timeline is built when Play is pressed, not after every edit.
+  const playback = usePlayback(isActive ? board.frames : NO_FRAMES);
+  const { isPlaying, hasEnded, play, pause, seek } = playback;
 
   useEffect(() => {
     if (!isActive) {
@@ -36,7 +42,10 @@ export function useEditorPlayback({
   }, [hasEnded]);
 
   function togglePlayback() {
-    if (timeline.durationMs === 0) {
+    if (
+      board.frames.length === 1 &&
+      buildTimeline(board.frames).durationMs === 0
+    ) {
       showFlash({
         type: 'info',
         message:

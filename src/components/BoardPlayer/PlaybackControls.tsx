@@ -1,6 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Square from 'lucide-react-native/icons/square';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -33,6 +34,16 @@ export function PlayButton({ isPlaying, onPress, size }: PlayButtonProps) {
       ]}
     >
       <Glyph size={size ? size * 0.44 : 20} color={color} fill={color} />
+    </Touchable>
+  );
+}
+
+export function StopButton({ onPress }: { onPress: () => void }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touchable label="Stop" onPress={() => onPress()} style={styles.button}>
+      <Square size={16} color={colors.onNavy} fill={colors.onNavy} />
     </Touchable>
   );
 }

@@ -21,6 +21,9 @@ const ROTATABLE_TYPES: readonly BoardItemType[] = [
 ];
 const COORDINATE_PRECISION = 10_000;
 
+/** Item arrays are immutable, so each is indexed by id once. */
+const itemIndexes = new WeakMap<readonly BoardItem[], Map<string, BoardItem>>();
+
 export function isPlayer(item: BoardItem): boolean {
   return PLAYER_TYPES.includes(item.type);
 }
@@ -55,7 +58,14 @@ export function findItem(
   frame: Frame | undefined,
   itemId: string | undefined,
 ): BoardItem | undefined {
-  return frame?.items.find(item => item.id === itemId);
+  if (!frame || itemId === undefined) {
+    return undefined;
+  }
+  const itemsById =
+    itemIndexes.get(frame.items) ??
+    new Map(frame.items.map(item => [item.id, item]));
+  itemIndexes.set(frame.items, itemsById);
+  return itemsById.get(itemId);
 }
 
 /** Clamps to 0..1 and rounds to 4 decimals. */

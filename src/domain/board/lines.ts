@@ -39,6 +39,22 @@ export function listMovementLines(
   );
 }
 
+/** `lines` by the id of their source, each group in playing order. Unattached lines are left out. */
+export function groupLinesBySource(
+  lines: readonly BoardItem[],
+): Map<string, BoardItem[]> {
+  const groups = new Map<string, BoardItem[]>();
+  for (const line of lines) {
+    if (line.sourceItemId !== undefined) {
+      groups.set(line.sourceItemId, [
+        ...(groups.get(line.sourceItemId) ?? []),
+        line,
+      ]);
+    }
+  }
+  return groups;
+}
+
 export function getMidpoint(first: Point, second: Point): Point {
   'worklet';
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };

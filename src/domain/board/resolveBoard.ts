@@ -11,6 +11,11 @@ import { findItem, isKeyframed, isLine, isSamePoint } from './items';
 
 /** Drops the item's undefined fields, and its references to items that `frame` does not hold. */
 function removeDanglingFields(frame: Frame, item: BoardItem): BoardItem {
+  const hasReference =
+    item.sourceItemId ?? item.targetItemId ?? item.carrierItemId;
+  if (!hasReference && !Object.values<unknown>(item).includes(undefined)) {
+    return item;
+  }
   const cleanedItem: BoardItem = {
     ...item,
     sourceItemId: findItem(frame, item.sourceItemId)?.id,
@@ -55,7 +60,9 @@ function hasSameFields(first: BoardItem, second: BoardItem): boolean {
 function reuseUnchanged(original: Frame, resolved: Frame): Frame {
   const items = resolved.items.map((item, index) => {
     const originalItem = original.items[index];
-    return originalItem && hasSameFields(originalItem, item)
+    return originalItem &&
+      originalItem !== item &&
+      hasSameFields(originalItem, item)
       ? originalItem
       : item;
   });
@@ -83,7 +90,9 @@ export function resolveBoard(board: Board): Board {
     return reuseUnchanged(storedFrame, {
       ...mapItems(
         frame,
-        item => attachedLines.find(line => line.id === item.id) ?? item,
+        item =>
+          (isLine(item) && attachedLines.find(line => line.id === item.id)) ||
+          item,
       ),
       index,
     });

@@ -10,8 +10,9 @@ import {
 import {
   getLineCurve,
   getMidpoint,
+  groupLinesBySource,
   isBallLine,
-  listMovementLines,
+  isMovementLine,
   type Curve,
 } from '../board/lines';
 import type { BoardItem, Frame } from '../documents/types';
@@ -26,6 +27,7 @@ const BALL_CORRECTION_RATIO = 0.25;
 interface Transition extends TimeRange {
   plan: FramePlan;
   intervals: Map<string, Interval>;
+  linesBySourceId: Map<string, BoardItem[]>;
 }
 
 function getCarry(token: BoardItem): number {
@@ -50,7 +52,8 @@ function getTimeRange(transition: Transition, interval?: Interval): TimeRange {
 }
 
 function createPlayerMoves(transition: Transition, playerId: string): Move[] {
-  return listMovementLines(transition.plan.lines, playerId).map(line => ({
+  const lines = transition.linesBySourceId.get(playerId) ?? [];
+  return lines.filter(isMovementLine).map(line => ({
     ...getTimeRange(transition, transition.intervals.get(line.id)),
     ...getLineCurve(line),
     startCarry: 0,
@@ -169,7 +172,8 @@ export function buildTimeline(frames: readonly Frame[]): Timeline {
       return;
     }
     const endMs = startMs + (nextFrame?.durationMs ?? suggestDurationMs(frame));
-    const transition = { startMs, endMs, plan, intervals };
+    const linesBySourceId = groupLinesBySource(plan.lines);
+    const transition = { startMs, endMs, plan, intervals, linesBySourceId };
     for (const item of frame.items) {
       const moves = isBall(item)
         ? createBallMoves(transition, frame, item, findItem(nextFrame, item.id))

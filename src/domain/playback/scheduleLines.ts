@@ -1,5 +1,5 @@
 import type { FramePlan } from '../board/framePlan';
-import { isBallLine } from '../board/lines';
+import { groupLinesBySource, isBallLine } from '../board/lines';
 import type { BoardItem, LineStyle } from '../documents/types';
 
 /** A part of a transition, as shares of its duration from 0 to 1. */
@@ -40,24 +40,21 @@ function divideInterval(
 /** Fits a player's off-ball movements between their ball actions, ending as the next pass reaches them. */
 function scheduleOffBallLines(
   intervals: Map<string, Interval>,
-  plan: FramePlan,
-  playerId: string,
+  playerLines: readonly BoardItem[],
+  receptionTimes: readonly number[],
 ): void {
-  const receptionTimes = plan.lines
-    .filter(line => isBallLine(line) && line.targetItemId === playerId)
-    .flatMap(line => intervals.get(line.id)?.end ?? []);
   let start = 0;
   let pendingLines: BoardItem[] = [];
   const schedulePendingLines = (deadline: number) => {
-    const end = Math.min(deadline, ...receptionTimes.filter(t => t > start));
+    const end = Math.min(
+      deadline,
+      ...receptionTimes.filter(time => time > start),
+    );
     divideInterval(intervals, pendingLines, { start, end });
     pendingLines = [];
   };
 
-  for (const line of plan.lines) {
-    if (line.sourceItemId !== playerId) {
-      continue;
-    }
+  for (const line of playerLines) {
     const ballInterval = intervals.get(line.id);
     if (ballInterval) {
       schedulePendingLines(ballInterval.start);
@@ -76,10 +73,12 @@ export function scheduleLines(plan: FramePlan): Map<string, Interval> {
   for (const lines of plan.linesByBallId.values()) {
     divideInterval(intervals, lines, { start: 0, end: 1 });
   }
-  for (const playerId of new Set(
-    plan.lines.flatMap(line => line.sourceItemId ?? []),
-  )) {
-    scheduleOffBallLines(intervals, plan, playerId);
+  const ballLines = plan.lines.filter(isBallLine);
+  for (const [playerId, playerLines] of groupLinesBySource(plan.lines)) {
+    const receptionTimes = ballLines
+      .filter(line => line.targetItemId === playerId)
+      .flatMap(line => intervals.get(line.id)?.end ?? []);
+    scheduleOffBallLines(intervals, playerLines, receptionTimes);
   }
   return intervals;
 }

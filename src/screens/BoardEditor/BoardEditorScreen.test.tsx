@@ -47,6 +47,8 @@ async function tapBoard(x, y) {
 }
 
 async function dragOnBoard(start, ...points) {
+  // Gesture Handler applies a changed gesture in a later task.
+  await act(() => new Promise(setImmediate));
   await act(async () =>
     fireGestureHandler(getByGestureTestId('board-drag'), [
       { state: State.BEGAN, ...start },

@@ -53,7 +53,9 @@ export function ExerciseBoardEditor({
     }
     allowLeaving();
     const message = `${KIND_LABELS[savedExercise.kind]} saved`;
-    if (isNew) {
+    // A plan that is being edited underneath must stay open.
+    const isOverTabs = navigation.getState().routes.at(-2)?.name === 'Tabs';
+    if (isNew && isOverTabs) {
       const openDetails = () =>
         navigation.navigate('ExerciseDetails', {
           exerciseId: savedExercise.id,
