@@ -26,7 +26,7 @@ async function renameExercise(
   await page.getByRole('button', { name: 'Edit details' }).tap();
   await page.getByLabel('Title', { exact: true }).fill(newTitle);
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
 }
 
 test.beforeEach(async ({ device, coach }) => {
@@ -84,7 +84,9 @@ test('crossed edits are both kept, and the chosen one reaches the other device',
   await expect(getStatus(secondDevice.page, 'Up to date')).toBeVisible();
 
   await device.setOffline(false);
-  await expect(secondDevice.page.getByText('Conflict copy')).toBeVisible();
+  await expect(getCard(secondDevice.page, 'From the pitch')).toContainText(
+    'Conflict copy',
+  );
   await page.getByRole('button', { name: 'Review' }).tap();
   await page.getByRole('button', { name: 'Keep copy' }).tap();
 

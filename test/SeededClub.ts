@@ -5,7 +5,6 @@ import { writeDocument } from '../dev/inMemoryServer/writeDocument';
 import type {
   Club,
   ClubDocument,
-  DocumentContent,
   DocumentOfType,
   DocumentType,
   Membership,
@@ -42,12 +41,11 @@ export class SeededClub {
     this.record = server.database.addClub(owner, this.id, name);
   }
 
-  /** `content` overrides the fields of a minimal valid document. */
+  /** `fields` overrides those of a minimal valid document. */
   createDocument<Type extends DocumentType>(
     documentType: Type,
-    content: Partial<DocumentContent<Type>> & { id?: string } = {},
+    fields: Partial<DocumentOfType<Type>> = {},
   ): DocumentOfType<Type> {
-    const fields = content as Partial<DocumentOfType<Type>>;
     return this.saveDocument(buildTestDocument(documentType, this.id, fields));
   }
 

@@ -50,7 +50,7 @@ test('sync: conflicts', async ({ page, device, coach, capture }) => {
     .getByRole('button', { name: /^Overlap from the left, Exercise/ })
     .tap();
   await capture('conflict-review');
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await page.getByRole('button', { name: /^W{80}, Note/ }).tap();
   await capture('conflict-review-deleted');
 });
@@ -83,7 +83,7 @@ test('sync: deleted items', async ({
   }
   const restoreButtons = page.getByRole('button', { name: /^Restore / });
   await page
-    .getByText(/^Exercise · Deleted/)
+    .getByText(/^Exercise\sDeleted/)
     .nth(1)
     .waitFor();
   await capture('recently-deleted');
@@ -91,7 +91,7 @@ test('sync: deleted items', async ({
   await device.setOffline(true);
   await restoreButtons.first().tap();
   await restoreButtons.nth(3).tap();
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await page.getByText(/restored$/).waitFor({ state: 'hidden' });
   await capture('sync-waiting');
 

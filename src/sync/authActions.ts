@@ -12,6 +12,7 @@ export function createAuthActions(dataLayer: DataLayer) {
 
   function completeSignIn(response: AuthResponse) {
     authenticator.signIn(response);
+    void scheduler.requestSync();
     return {
       user: response.user,
       isPasswordCleared: response.passwordCleared === true,
@@ -50,13 +51,19 @@ export function createAuthActions(dataLayer: DataLayer) {
     },
 
     async deleteAccount(): Promise<void> {
+      // A concurrent sync may find the tokens rejected and close the storage.
+      const { records, cache } = dataLayer.persistence.requireUser();
       await api.account.delete();
-      authenticator.signOut('accountDeleted');
+      authenticator.signOut('signedOut');
+      records.clear();
+      cache.clear();
     },
 
     /** A display name ends onboarding, so create or join the club first. */
     async updateProfile(update: Schemas['AccountUpdate']): Promise<void> {
       const user = await api.account.update(update);
+      // A pull that is already in flight would bring the old profile back.
+      await scheduler.requestSync();
       store.dispatch(updateAccount({ user }));
     },
 

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet } from 'react-native';
 import {
   resolveConflict,
@@ -10,7 +9,7 @@ import { useEditGuard } from '../../hooks/useEditGuard';
 import { useStorageWrite } from '../../hooks/useStorageWrite';
 import { showFlash } from '../../services/flashMessage';
 import { replaceDocuments } from '../../store/thunks/documents';
-import { Button, Column, Row, Text } from '../ui';
+import { BottomBar, Button, Column, Row } from '../ui';
 
 const CONFIRMATIONS: Record<ConflictChoice, string> = {
   current: 'Current version kept',
@@ -55,32 +54,31 @@ export function ConflictChoices({ current, copy }: ConflictChoicesProps) {
     return Object.values(previousParameters).includes(copy.id);
   }
 
+  function renderButton(choice: ConflictChoice, label: string) {
+    return (
+      <Button
+        label={label}
+        variant={choice === 'both' ? 'secondary' : 'primary'}
+        isCompact
+        onPress={() => guardEdit(() => applyChoice(choice))}
+        style={choice !== 'both' && styles.button}
+      />
+    );
+  }
+
   return (
-    <Column gap="sm">
-      <Row style={styles.buttons}>
-        <Button
-          label={current.deleted ? 'Keep deleted' : 'Keep current'}
-          onPress={() => guardEdit(() => applyChoice('current'))}
-          style={styles.button}
-        />
-        <Button
-          label="Keep copy"
-          onPress={() => guardEdit(() => applyChoice('copy'))}
-          style={styles.button}
-        />
-      </Row>
-      {!current.deleted && (
-        <Button
-          label="Keep both"
-          variant="secondary"
-          icon={Copy}
-          onPress={() => guardEdit(() => applyChoice('both'))}
-        />
-      )}
-      <Text variant="caption" color="textSecondary" align="center">
-        A version that you don’t keep goes to Recently deleted.
-      </Text>
-    </Column>
+    <BottomBar>
+      <Column gap="sm">
+        <Row style={styles.buttons}>
+          {renderButton(
+            'current',
+            current.deleted ? 'Keep deleted' : 'Keep current',
+          )}
+          {renderButton('copy', 'Keep copy')}
+        </Row>
+        {!current.deleted && renderButton('both', 'Keep both')}
+      </Column>
+    </BottomBar>
   );
 }
 

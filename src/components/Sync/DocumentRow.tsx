@@ -33,7 +33,7 @@ export function DocumentRow({
         <DocumentTile id={document.id} documentType={document.documentType} />
       }
       title={getDocumentTitle(document)}
-      subtitle={`${kind} · ${detail}`}
+      subtitle={`${kind}\n${detail}`}
       {...rowProps}
     />
   );

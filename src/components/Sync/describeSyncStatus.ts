@@ -63,7 +63,7 @@ export function describeSyncStatus({
     case 'upToDate':
       return {
         label: 'Up to date',
-        detail: 'This device and your club have the same plans.',
+        detail: 'Everything here matches your club.',
         icon: CloudCheck,
         color: 'success',
       };

@@ -73,16 +73,19 @@ export function ConflictReviewScreen({
             {getDocumentTitle(current)}
           </Text>
           <Text color="textSecondary">
-            This was changed on two devices at once. Here is what differs.
+            Two edits crossed. Here is what differs.
           </Text>
         </Column>
         <VersionComparison current={current} copy={copy} />
-        {isViewer ? (
-          <Banner message="An editor or admin can choose which version to keep." />
-        ) : (
-          <ConflictChoices current={current} copy={copy} />
-        )}
+        <Banner
+          message={
+            isViewer
+              ? 'An editor or admin can choose which version to keep.'
+              : 'A version that you don’t keep goes to Recently deleted.'
+          }
+        />
       </ScrollContent>
+      {!isViewer && <ConflictChoices current={current} copy={copy} />}
     </Screen>
   );
 }

@@ -122,7 +122,10 @@ export function saveDraft(
     const updatedAt = dispatch(getTimestamp());
     const document = { ...draft.document, deleted: false, updatedAt };
     // A draft that outlives an interrupted save must hold the saved content.
-    if (openedDraft.isDirty) {
+    if (
+      openedDraft.isDirty &&
+      !hasEqualContent(openedDraft.document, document)
+    ) {
       dispatch(writeDraft({ ...draft, document, isDirty: true }));
     }
     dispatch(enqueueMutations([document]));

@@ -40,19 +40,15 @@ export function openSession(userId: string): AppThunk {
 /**
  * - `expired` keeps everything for the same user's next sign-in.
  * - `signedOut` keeps unsent changes, drafts and preferences.
- * - `accountDeleted` keeps nothing.
  */
-export type SessionEndReason = 'expired' | 'signedOut' | 'accountDeleted';
+export type SessionEndReason = 'expired' | 'signedOut';
 
 export function closeSession(reason: SessionEndReason): AppThunk {
   return (dispatch, _getState, { persistence }) => {
     const { records, cache } = persistence.requireUser();
-    if (reason !== 'expired') {
+    if (reason === 'signedOut') {
       records.remove(ACCOUNT_KEY);
       cache.clear();
-    }
-    if (reason === 'accountDeleted') {
-      records.clear();
     }
     persistence.closeUser();
     dispatch(
