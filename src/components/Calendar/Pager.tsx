@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -58,10 +58,13 @@ export function Pager({
       }
     });
 
-  // The neighbours wait for the first layout, so the first render draws one page.
-  const indexes = size
-    ? [pageIndex - 1, pageIndex, pageIndex + 1]
-    : [pageIndex];
+  // The pages beside the current one render later, so they do not hold up a turn.
+  const centerIndex = useDeferredValue(size && pageIndex);
+  const preparedIndexes =
+    centerIndex === undefined
+      ? []
+      : [centerIndex - 1, centerIndex, centerIndex + 1];
+  const indexes = [...new Set([...preparedIndexes, pageIndex])];
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} onLayout={onLayout} style={styles.pager}>
