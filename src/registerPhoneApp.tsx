@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import NetInfo from '@react-native-community/netinfo';
 import { useCallback } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
@@ -22,6 +23,8 @@ export function registerPhoneApp({
   billing,
   defaultServerUrl = '',
 }: PhoneAppOptions): void {
+  // On iOS NetInfo would poll a Google address. Sync uses only the connection state.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   const presses = listenForNativePresses();
 
   function Root(launchProps: LaunchProps) {
