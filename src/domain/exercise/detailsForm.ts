@@ -1,4 +1,4 @@
-import { array, mixed, number, object, string, type InferType } from 'yup';
+import { mixed, number, object, string, type InferType } from 'yup';
 import type { Exercise } from '../documents/types';
 import { parseListText } from '../listText';
 import { createTitleSchema } from '../titleSchema';
