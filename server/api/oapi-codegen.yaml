@@ -5,5 +5,6 @@ generate:
   gin-server: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true
 compatibility:
   always-prefix-enum-values: true

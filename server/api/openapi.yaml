@@ -1000,7 +1000,7 @@ components:
           description: The file in standard base64, without a data URI prefix.
           type: string
           minLength: 1
-          maxLength: 2796204
+          maxLength: 3145728
 
     Crest:
       type: object
@@ -1012,7 +1012,7 @@ components:
           description: The file in standard base64, without a data URI prefix.
           type: string
           minLength: 1
-          maxLength: 2796204
+          maxLength: 3145728
 
     ClubExport:
       type: object

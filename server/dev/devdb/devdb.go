@@ -2,10 +2,13 @@
 package devdb
 
 import (
+	"cmp"
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"net/url"
+	"os"
 	"strings"
 
 	"github.com/jackc/pgx/v5"
@@ -47,13 +50,14 @@ func Drop(ctx context.Context, databaseURL string) error {
 	return execOnServer(ctx, databaseURL, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
 }
 
-// ReplaceName returns databaseURL with another database name.
-func ReplaceName(databaseURL, name string) (string, error) {
-	parsed, err := url.Parse(databaseURL)
+// GenerateScratchURL returns the address of a new, randomly named database on
+// the server of TEST_DATABASE_URL, else of DATABASE_URL, else the local one.
+func GenerateScratchURL() (string, error) {
+	parsed, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), os.Getenv("DATABASE_URL"), "postgres:///"))
 	if err != nil || !strings.HasPrefix(parsed.Scheme, "postgres") {
-		return "", errors.New("the database address must be a postgres:// URL")
+		return "", errors.New("TEST_DATABASE_URL and DATABASE_URL must be postgres:// URLs")
 	}
-	parsed.Path = "/" + name
+	parsed.Path = "/chalkline_scratch_" + strings.ToLower(rand.Text())
 	return parsed.String(), nil
 }
 

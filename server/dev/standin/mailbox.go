@@ -24,8 +24,6 @@ type Mail struct {
 type Mailbox struct {
 	// IsDown makes the server refuse every connection with a temporary error.
 	IsDown atomic.Bool
-	// RefusalCount is the number of connections refused while down.
-	RefusalCount atomic.Int64
 
 	mutex sync.Mutex
 	mails []Mail
@@ -47,7 +45,6 @@ func (m *Mailbox) List(to string) []Mail {
 // NewSession implements smtp.Backend.
 func (m *Mailbox) NewSession(*smtp.Conn) (smtp.Session, error) {
 	if m.IsDown.Load() {
-		m.RefusalCount.Add(1)
 		return nil, &smtp.SMTPError{Code: 421, Message: "Service not available"}
 	}
 	return &mailSession{mailbox: m}, nil

@@ -75,9 +75,13 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, authenti
 	if !gorilla.IsWebSocketUpgrade(request) {
 		return false
 	}
+	// Counting starts before the upgrade, while the HTTP server still waits for this request.
+	h.sockets.Add(1)
+	defer h.sockets.Done()
 	// Upgrade writes its own error response.
 	if connection, err := upgrader.Upgrade(writer, request, nil); err == nil {
-		go h.serveSocket(context.WithoutCancel(request.Context()), connection, authenticator)
+		ctx := context.WithoutCancel(request.Context())
+		h.sockets.Go(func() { h.serveSocket(ctx, connection, authenticator) })
 	}
 	return true
 }

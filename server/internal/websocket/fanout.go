@@ -24,11 +24,12 @@ type eventBatch struct {
 
 // Run exchanges events with the other instances until ctx is done, then closes every socket.
 func (h *Hub) Run(ctx context.Context) {
-	defer close(h.stopping)
 	var loops sync.WaitGroup
 	loops.Go(func() { h.publishEvents(ctx) })
 	loops.Go(func() { h.receiveEvents(ctx) })
 	loops.Wait()
+	close(h.stopping)
+	h.sockets.Wait()
 }
 
 func (h *Hub) publishEvents(ctx context.Context) {

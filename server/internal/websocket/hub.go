@@ -32,6 +32,7 @@ type Hub struct {
 
 	// stopping is closed when Run ends, and then every socket closes.
 	stopping chan struct{}
+	sockets  sync.WaitGroup
 
 	mutex           sync.RWMutex
 	clientsByUserID map[uuid.UUID][]*client

@@ -1,0 +1,2 @@
+// Package test exercises the server over HTTP, against real PostgreSQL, with one database per test.
+package test
