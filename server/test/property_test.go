@@ -40,7 +40,7 @@ func TestNoFieldValueGivesA500(t *testing.T) {
 				for _, value := range edgeCaseValues {
 					response := current.caller.Call(method, path, withFields(body.(Object), Object{field: json.RawMessage(value)}))
 					assert.Less(t, response.Status, http.StatusInternalServerError, "%s = %s", field, value)
-					current.server.Redis.FlushAll() // A 429 would keep the next value from reaching the database.
+					resetRateLimits(current.server) // A 429 would keep the next value from reaching the database.
 				}
 			}
 		})

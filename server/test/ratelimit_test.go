@@ -2,6 +2,7 @@ package test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -80,4 +81,13 @@ func TestOneIPv6NetworkSharesALimit(t *testing.T) {
 	logInFrom(server, "2001:db8::1").RequireStatus(http.StatusUnauthorized)
 
 	logInFrom(server, "2001:db8::2").RequireStatus(http.StatusTooManyRequests)
+}
+
+// resetRateLimits needs withOwnRedis.
+func resetRateLimits(server *testserver.Server) {
+	for _, key := range server.Redis.Keys() {
+		if strings.HasPrefix(key, "rate:") {
+			server.Redis.Del(key)
+		}
+	}
 }

@@ -69,6 +69,11 @@ func (s *Socket) ReadCloseCode() int {
 	}
 }
 
+// Close closes the socket before the test ends.
+func (s *Socket) Close() {
+	require.NoError(s.t, s.connection.Close())
+}
+
 func (s *Socket) readMessage() (message api.LiveMessage, err error) {
 	require.NoError(s.t, s.connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	err = s.connection.ReadJSON(&message)
