@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 /** Counts React's commits through the hook that it offers to its developer tools. Call it before the app launches. */
-export async function installRenderCounter(page: Page): Promise<() => Promise<number>> {
+export async function installRenderCounter(
+  page: Page,
+): Promise<() => Promise<number>> {
   await page.addInitScript(`
     window.renderCount = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {

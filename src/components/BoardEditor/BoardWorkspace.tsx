@@ -94,7 +94,7 @@ export function BoardWorkspace({
           features.isAnimated && (
             <FrameStrip
               editor={editor}
-              isPlaying={activePlayback?.isPlaying ?? false}
+              playback={activePlayback}
               onTogglePlayback={togglePlayback}
               onOpenFrame={
                 activePlayback

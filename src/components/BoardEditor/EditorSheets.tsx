@@ -1,6 +1,6 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import ImageIcon from 'lucide-react-native/icons/image';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -43,7 +43,7 @@ function listMenuItems({
     },
     {
       label: 'Mirror left to right',
-      icon: FlipHorizontal2,
+      icon: ArrowLeftRight,
       onPress: () => editor.applyEdit({ board: mirrorBoard(editor.board) }),
     },
     {

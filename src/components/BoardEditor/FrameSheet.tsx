@@ -128,6 +128,11 @@ export function FrameSheet({
         value={note}
         onChangeText={setNote}
         maxLength={MAX_FRAME_NOTE_LENGTH}
+        hint={
+          note.length >= MAX_FRAME_NOTE_LENGTH
+            ? `A note can have up to ${MAX_FRAME_NOTE_LENGTH} characters.`
+            : undefined
+        }
         multiline
       />
       {frameIndex > 0 && (

@@ -7,19 +7,21 @@ import { addFrame, moveFrame } from '../../domain/board/frameEdits';
 import type { Frame } from '../../domain/documents/types';
 import { createThemedStyles, spacing } from '../../theme';
 import { PlayButton } from '../BoardPlayer/PlaybackControls';
+import type { Playback } from '../BoardPlayer/usePlayback';
 import { IconButton } from '../ui';
-import { FRAME_TILE_SIZE, FrameTile } from './FrameTile';
+import { FRAME_TILE_PITCH, FRAME_TILE_SIZE, FrameTile } from './FrameTile';
+import { PlayingFrameMarker } from './PlayingFrameMarker';
 import type { BoardEditor } from './useBoardEditor';
 import { useStableCallback } from './useStableCallback';
 
-const TILE_GAP = 6;
 /** Long enough that a slow tap still selects the frame. */
 const DRAG_HOLD_MS = 350;
 const PLAY_BUTTON_SIZE = 48;
 
 interface FrameStripProps {
   editor: BoardEditor;
-  isPlaying: boolean;
+  /** Present while the board plays, or is paused. */
+  playback?: Playback;
   onTogglePlayback: () => void;
   /** Runs for a tap on the frame that is already current. */
   onOpenFrame: () => void;
@@ -28,7 +30,7 @@ interface FrameStripProps {
 /** Play, the frames in order (hold one to drag it), and the button that adds the next frame. */
 export function FrameStrip({
   editor,
-  isPlaying,
+  playback,
   onTogglePlayback,
   onOpenFrame,
 }: FrameStripProps) {
@@ -41,10 +43,15 @@ export function FrameStrip({
   const [dragCount, setDragCount] = useState(0);
 
   const scrollToCurrentFrame = useCallback(() => {
-    const x = Math.max(0, frameIndex - 1) * (FRAME_TILE_SIZE.width + TILE_GAP);
+    const x = Math.max(0, frameIndex - 1) * FRAME_TILE_PITCH;
     scrollViewRef.current?.scrollTo({ x });
   }, [frameIndex, scrollViewRef]);
-  useEffect(scrollToCurrentFrame, [scrollToCurrentFrame]);
+  const isEditing = playback === undefined;
+  useEffect(() => {
+    if (isEditing) {
+      scrollToCurrentFrame();
+    }
+  }, [isEditing, scrollToCurrentFrame]);
 
   const handlePress = useStableCallback((index: number) =>
     index === frameIndex ? onOpenFrame() : editor.selectFrame(index),
@@ -62,24 +69,25 @@ export function FrameStrip({
     (frame: Frame) => `${dragCount}:${frame.index}`,
     [dragCount],
   );
+  const currentIndex = isEditing ? frameIndex : undefined;
   const renderTile = useCallback(
     ({ item }: { item: Frame }) => (
       <FrameTile
         sport={sport}
         surface={surface}
         frame={item}
-        isCurrent={item.index === frameIndex}
+        isCurrent={item.index === currentIndex}
         onPress={handlePress}
         onMove={handleMove}
       />
     ),
-    [frameIndex, handleMove, handlePress, sport, surface],
+    [currentIndex, handleMove, handlePress, sport, surface],
   );
 
   return (
     <View style={styles.strip}>
       <PlayButton
-        isPlaying={isPlaying}
+        isPlaying={playback?.isPlaying ?? false}
         onPress={onTogglePlayback}
         size={PLAY_BUTTON_SIZE}
       />
@@ -94,7 +102,7 @@ export function FrameStrip({
         <Sortable.Grid
           rows={1}
           rowHeight={FRAME_TILE_SIZE.height}
-          columnGap={TILE_GAP}
+          columnGap={FRAME_TILE_PITCH - FRAME_TILE_SIZE.width}
           data={frames}
           keyExtractor={getKey}
           renderItem={renderTile}
@@ -110,6 +118,12 @@ export function FrameStrip({
           itemExiting={null}
           onDragEnd={({ fromIndex, toIndex }) => handleMove(fromIndex, toIndex)}
         />
+        {playback && (
+          <PlayingFrameMarker
+            playback={playback}
+            scrollViewRef={scrollViewRef}
+          />
+        )}
       </Animated.ScrollView>
       <IconButton
         label="Add frame"

@@ -8,6 +8,8 @@ import { ShapeCanvas } from '../Board/ShapeCanvas';
 import { Text, Touchable } from '../ui';
 
 export const FRAME_TILE_SIZE = { width: 62, height: 52 };
+/** The distance from one tile to the next. */
+export const FRAME_TILE_PITCH = 68;
 
 const BORDER_WIDTH = 2;
 const CAPTION_HEIGHT = 15;

@@ -7,7 +7,10 @@ const DRAWING_TIPS = [
     'Draw from a player',
     'The line stays attached to them. Curve your stroke to bend it, or tap it and drag its handles.',
   ],
-  ['Zoom in', 'Pinch to zoom and move the board.'],
+  [
+    'Move things',
+    'Drag a player with Move or any tool that adds items. Pinch to zoom.',
+  ],
 ];
 const ANIMATION_TIPS = [
   [

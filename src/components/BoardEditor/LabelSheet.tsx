@@ -36,7 +36,11 @@ export function LabelSheet({
     >
       <TextField
         label="Label"
-        hint={hint}
+        hint={
+          text.length >= MAX_LABEL_LENGTH
+            ? `A label can have up to ${MAX_LABEL_LENGTH} characters.`
+            : hint
+        }
         value={text}
         onChangeText={setText}
         maxLength={MAX_LABEL_LENGTH}

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { moveCamera, type Camera } from '../../domain/boardInput/camera';
 import {
   startDrag,
@@ -45,9 +45,10 @@ export function useDragGesture({
 
   // The token stays under `drag` until the edit has rendered, or it would flash at its old position.
   useEffect(() => {
-    drag.set(current => {
-      'worklet';
-      return current?.isEnded ? undefined : current;
+    scheduleOnUI(() => {
+      if (drag.get()?.isEnded) {
+        drag.set(undefined);
+      }
     });
   }, [drag, endedDrag]);
 

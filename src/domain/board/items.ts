@@ -41,7 +41,7 @@ export function isToken(item: BoardItem): boolean {
   return item.type !== 'line' && item.type !== 'zone';
 }
 
-export function isGoal(item: BoardItem): boolean {
+export function isGoal(item: Pick<BoardItem, 'type'>): boolean {
   return item.type === 'goal' || item.type === 'miniGoal';
 }
 

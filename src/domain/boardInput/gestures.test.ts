@@ -115,6 +115,20 @@ describe('a tap', () => {
     ).toEqual({ kind: 'select' });
   });
 
+  it.each([
+    [{ x: 0.1, y: 0.5 }, 0],
+    [{ x: 0.9, y: 0.5 }, 180],
+    [{ x: 0.6, y: 0.05 }, 270],
+    [{ x: 0.6, y: 0.95 }, 90],
+  ])('turns a goal at %j to face the middle', (point, expectedDegrees) => {
+    const { board, itemId } = tap(
+      createTwoPlayerBoard(),
+      'miniGoal',
+      getTouch(point),
+    ).result;
+    expect(getItem(board, 0, itemId).rotationDegrees).toBe(expectedDegrees);
+  });
+
   it('gives a player the ball with the ball tool', () => {
     const { board, itemId } = tap(
       createTwoPlayerBoard(),
@@ -194,6 +208,19 @@ describe('a drag', () => {
     );
     const apex = getCurvePoint(getLineCurve(listLines(board, 0)[0]), 0.5);
     expect(getTouch(apex)).toEqual(closeTo(getTouch(PASSER, 70, 50)));
+  });
+
+  it('moves the arrowhead of a line that is not selected', () => {
+    const drawn = drag(createTwoPlayerBoard(), 'run', [
+      getTouch(PASSER),
+      getTouch(PASSER, 140),
+    ]);
+    const board = drag(drawn, 'move', [
+      getTouch(PASSER, 140),
+      getTouch(PASSER, 140, 90),
+    ]);
+    const { end } = getLineCurve(listLines(board, 0)[0]);
+    expect(getTouch(end)).toEqual(closeTo(getTouch(PASSER, 140, 90)));
   });
 
   it('draws nothing when it returns to its start', () => {

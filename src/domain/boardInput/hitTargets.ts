@@ -13,6 +13,7 @@ export const TOUCH_RADIUS = 22;
 const CURVE_SHARES = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
 /** Lines start under tokens, so a touch must be clearly nearer to the line to choose it. */
 const LINE_PENALTY = 14;
+const ARROWHEAD_PENALTY = 4;
 const ZONE_PENALTY = 2 * TOUCH_RADIUS;
 
 /** Something on the board that a touch can take hold of, in screen points. */
@@ -126,9 +127,20 @@ export function buildHitTargets(
         ? buildTokenTarget(viewport, items, item)
         : buildShapeTarget(viewport, item),
     );
+  const arrowheadTargets = items
+    .filter(item => tool === 'move' && isLine(item))
+    .map(line => ({
+      ...createPointTarget(
+        line,
+        'moveLineEnd',
+        projectPoint(viewport, getEndPoint(line)),
+      ),
+      penalty: ARROWHEAD_PENALTY,
+    }));
   return [
     ...(selectedItem ? buildHandleTargets(viewport, selectedItem) : []),
     ...itemTargets,
+    ...arrowheadTargets,
   ];
 }
 
