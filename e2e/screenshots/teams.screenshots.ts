@@ -18,7 +18,7 @@ test('teams', async ({ page, device, coach, capture }) => {
   await capture('teams-empty');
 
   await saveDemoDocuments(coach, ['team']);
-  await page.getByText('U12 Girls').waitFor();
+  await page.getByRole('button', { name: /^U12 Girls/ }).waitFor();
   await capture('teams');
 
   await tapButton(/^U15/);

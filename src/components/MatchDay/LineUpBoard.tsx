@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { useSharedValue } from 'react-native-reanimated';
@@ -27,7 +27,7 @@ import {
 } from '../../theme';
 import { ShapeCanvas } from '../Board/ShapeCanvas';
 import { ShirtNumber } from '../Teams/ShirtNumber';
-import { Icon, Row, Text } from '../ui';
+import { Column, Icon, Row, Text } from '../ui';
 import { DraggableSpot, type SpotDrag } from './DraggableSpot';
 import { DragOverlay } from './DragOverlay';
 import { PositionToken } from './PositionToken';
@@ -36,14 +36,15 @@ import type { LineUp } from './useLineUp';
 const POSITION_SIZE = { width: MIN_TOUCH_SIZE + 8, height: MIN_TOUCH_SIZE + 8 };
 const MAX_FONT_SCALE = 1.5;
 
-/** The formation and the bench. A player is dragged from either onto the other. */
-export function LineUpBoard({
-  lineUp,
-  width,
-}: {
+interface LineUpBoardProps {
   lineUp: LineUp;
   width: number;
-}) {
+  /** Shown under the bench, which in a wide window is beside the board. */
+  children: ReactNode;
+}
+
+/** The formation and the bench. A player is dragged from either onto the other. */
+export function LineUpBoard({ lineUp, width, children }: LineUpBoardProps) {
   const { matchDay, squad, canEdit, editSquad, select } = lineUp;
   const styles = useStyles();
   const {
@@ -52,17 +53,16 @@ export function LineUpBoard({
     isWide,
   } = useWindowLayout();
   const fontScale = Math.min(MAX_FONT_SCALE, Math.max(1, systemFontScale));
-  const { viewport, bench, seatSize, positionSpots, seatSpots, height } =
-    useMemo(
-      () =>
-        layOutLineUp(matchDay, squad, {
-          width,
-          windowHeight,
-          fontScale,
-          isWide,
-        }),
-      [matchDay, squad, width, windowHeight, fontScale, isWide],
-    );
+  const { viewport, bench, seatSize, positionSpots, seatSpots } = useMemo(
+    () =>
+      layOutLineUp(matchDay, squad, {
+        width,
+        windowHeight,
+        fontScale,
+        isWide,
+      }),
+    [matchDay, squad, width, windowHeight, fontScale, isWide],
+  );
   const items = useMemo(
     () => listLineUpItems(matchDay, squad),
     [matchDay, squad],
@@ -167,8 +167,10 @@ export function LineUpBoard({
     width: bench.width,
     height: bench.headingHeight,
   };
+  const benchBottom =
+    Math.max(...seatSpots.map(({ y }) => y)) + seatSize.height / 2;
   return (
-    <View style={{ height }}>
+    <View style={{ minHeight: viewport.height }}>
       <View aria-hidden style={styles.surface}>
         <ShapeCanvas size={viewport} shapes={backgroundShapes} />
       </View>
@@ -192,6 +194,12 @@ export function LineUpBoard({
         </Text>
       </Row>
       {seatSpots.map(renderSeat)}
+      <Column
+        gap="lg"
+        style={{ marginLeft: bench.x, marginTop: benchBottom + spacing.lg }}
+      >
+        {children}
+      </Column>
       {liftedMember && (
         <DragOverlay member={liftedMember} point={drag.point} spots={spots} />
       )}
@@ -201,7 +209,7 @@ export function LineUpBoard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
     borderRadius: radii.card,
     overflow: 'hidden',
   },

@@ -12,13 +12,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { PlanScheduleRow } from '../Calendar/PlanScheduleRow';
 import { ConflictBanner } from '../Sync/ConflictBadge';
-import {
-  Columns,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  SegmentedControl,
-} from '../ui';
+import { Screen, ScreenHeader, ScrollContent, SegmentedControl } from '../ui';
 import { LineUpBoard } from './LineUpBoard';
 import { LineUpLists } from './LineUpLists';
 import { LineUpShortcuts } from './LineUpShortcuts';
@@ -115,21 +109,16 @@ export function MatchDayView({ matchDay, draft, eventId }: MatchDayViewProps) {
         <ConflictBanner document={matchDay} />
         {tab !== 'notes' && <LineUpShortcuts lineUp={lineUp} />}
         {tab === 'formation' && (
-          <>
-            <LineUpBoard
-              lineUp={lineUp}
-              width={width - insets.left - insets.right - 2 * spacing.lg}
+          <LineUpBoard
+            lineUp={lineUp}
+            width={width - insets.left - insets.right - 2 * spacing.lg}
+          >
+            <PlanScheduleRow plan={matchDay} eventId={eventId} />
+            <SetPieceSection
+              matchDay={matchDay}
+              onChange={setPieceIds => draft.save({ setPieceIds })}
             />
-            <Columns
-              first={<PlanScheduleRow plan={matchDay} eventId={eventId} />}
-              second={
-                <SetPieceSection
-                  matchDay={matchDay}
-                  onChange={setPieceIds => draft.save({ setPieceIds })}
-                />
-              }
-            />
-          </>
+          </LineUpBoard>
         )}
         {tab === 'lineUp' && <LineUpLists lineUp={lineUp} />}
         {tab === 'notes' && (

@@ -28,7 +28,6 @@ export interface LineUpLayout {
   positionSpots: Spot[];
   /** One for each substitute, then an empty one. */
   seatSpots: Spot[];
-  height: number;
 }
 
 interface Display {
@@ -98,10 +97,6 @@ export function layOutLineUp(
       ...projectPoint(viewport, token),
     })),
     seatSpots,
-    height: Math.max(
-      viewport.height,
-      ...seatSpots.map(({ y }) => y + seatSize.height / 2),
-    ),
   };
 }
 

@@ -206,6 +206,35 @@ describe('formations', () => {
     expect([...starters].sort()).toEqual(FILLED.starters);
   });
 
+  test('going from 4-3-3 to 3-5-2 moves no defender into attack', () => {
+    const players = Array.from({ length: 11 }, (_, index) => ({
+      id: `${index}`,
+      name: `Number ${index + 1}`,
+      number: index + 1,
+    }));
+    const formation = getFormations('football').find(
+      ({ name }) => name === '3-5-2',
+    );
+    const { starters } = setFormation(
+      buildFilledMatchDay({ teamSize: 11 }, players),
+      players,
+      formation,
+    );
+    expect(
+      starters.slice(-2).filter(name => /Number [1-5]$/.test(name)),
+    ).toEqual([]);
+  });
+
+  test('a formation with an empty goal benches the goalkeeper', () => {
+    const formation = getFormations('futsal').find(
+      ({ isGoalEmpty }) => isGoalEmpty,
+    );
+    expect(
+      setFormation(buildFilledMatchDay({ sport: 'futsal' }), PLAYERS, formation)
+        .subs,
+    ).toContain(ANA.name);
+  });
+
   test('a smaller team size benches the surplus starters', () => {
     expect(
       updateMatchDetails(FILLED, PLAYERS, { ...FILLED, teamSize: 4 }).subs,

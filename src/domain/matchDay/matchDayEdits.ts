@@ -3,6 +3,7 @@ import { resolveBoard } from '../board/resolveBoard';
 import type { Board, Frame, Player, Surface, Team } from '../documents/types';
 import type { Formation } from '../formations/types';
 import { isSameName } from '../team/roster';
+import { carryOverMembers } from './carryOverMembers';
 import {
   isPositionToken,
   buildPositionTokens,
@@ -15,7 +16,6 @@ import {
   readSquad,
   type Squad,
   type MatchDay,
-  type Position,
 } from './squad';
 import { moveToGroup } from './squadEdits';
 import { writeSquad } from './writeSquad';
@@ -59,36 +59,6 @@ export function getTeamDetails({
     teamId: id,
     teamSize: size,
   };
-}
-
-/** Gives each new position the holder of the nearest old one of its type, closest pairs first. */
-function carryOverMembers(
-  oldPositions: readonly Position[],
-  newPositions: readonly Position[],
-): Position[] {
-  const pairs = oldPositions
-    .filter(position => position.member)
-    .flatMap(from =>
-      newPositions
-        .filter(to => to.token.type === from.token.type)
-        .map(to => ({
-          from,
-          to,
-          // Staying on the same side matters more than staying in the same row.
-          distance: Math.hypot(
-            from.token.x - to.token.x,
-            1.5 * (from.token.y - to.token.y),
-          ),
-        })),
-    )
-    .sort((first, second) => first.distance - second.distance);
-  const sources = new Map<Position, Position>();
-  for (const { from, to } of pairs) {
-    if (!sources.has(to) && ![...sources.values()].includes(from)) {
-      sources.set(to, from);
-    }
-  }
-  return newPositions.map(to => ({ ...to, member: sources.get(to)?.member }));
 }
 
 /** Rearranges the starters in `formation`. Those that it has no position for join the bench. */
