@@ -13,22 +13,23 @@ import { useDocumentSummaryMap } from './useDocumentSummaries';
 const EMPTY_SESSION: SessionOrder = { exerciseIds: [] };
 
 /** One session's entries and totals. It reads only that session's exercises, frames included. */
-export function useResolvedSession(
-  session: SessionOrder = EMPTY_SESSION,
-): ResolvedSession<Exercise> {
+export function useResolvedSession({
+  exerciseIds,
+  entries,
+}: SessionOrder = EMPTY_SESSION): ResolvedSession<Exercise> {
   const exercises = useAppSelector(
     (state, persistence) =>
-      session.exerciseIds.map(id =>
+      exerciseIds.map(id =>
         selectDocumentOfType(state, persistence, 'exercise', id),
       ),
     shallowEqual,
   );
   return useMemo(
     () =>
-      resolveSession(session, id =>
+      resolveSession({ exerciseIds, entries }, id =>
         exercises.find(exercise => exercise?.id === id),
       ),
-    [session, exercises],
+    [exerciseIds, entries, exercises],
   );
 }
 

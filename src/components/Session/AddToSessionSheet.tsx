@@ -10,7 +10,7 @@ import {
   countFreeEntries,
   SESSION_FULL_MESSAGE,
 } from '../../domain/session/entries';
-import { formatSessionTotals } from '../../domain/session/entryText';
+import { formatMinutes } from '../../domain/time';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useLocale } from '../../hooks/useLocale';
 import { useSessionResolver } from '../../hooks/useResolvedSession';
@@ -42,7 +42,7 @@ function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
     const details = [
       formatDate(session.date, 'dayMonth'),
       session.team,
-      formatSessionTotals(resolve(session)),
+      formatMinutes(resolve(session).totalMin),
       session.exerciseIds.includes(exerciseId) && 'Already added',
     ];
     return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TrainingSession } from '../../domain/documents/types';
 import {
@@ -45,6 +45,12 @@ export function EntryEditor({
   const [openEntryId, setOpenEntryId] = useState<string>();
   const openEntry = entries.find(({ entry }) => entry.id === openEntryId);
   const freeCount = countFreeEntries(session);
+
+  const moveRow = useCallback(
+    (fromIndex: number, toIndex: number) =>
+      update(current => moveEntry(current, fromIndex, toIndex)),
+    [update],
+  );
 
   function runIfNotFull(action: () => void) {
     if (freeCount > 0) {
@@ -91,9 +97,7 @@ export function EntryEditor({
           entries={entries}
           scrollRef={scrollRef}
           onOpen={setOpenEntryId}
-          onMove={(fromIndex, toIndex) =>
-            update(current => moveEntry(current, fromIndex, toIndex))
-          }
+          onMove={moveRow}
         />
       )}
       <Row isWrapping>

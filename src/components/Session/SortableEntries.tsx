@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { ResolvedEntry } from '../../domain/session/resolveSession';
@@ -17,8 +18,7 @@ interface SortableEntriesProps {
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-/** The rows of a session, reordered by holding and dragging or by accessibility actions. */
-export function SortableEntries({
+function EntryGrid({
   entries,
   scrollRef,
   onOpen,
@@ -72,3 +72,9 @@ export function SortableEntries({
     />
   );
 }
+
+/**
+ * The rows of a session, reordered by holding and dragging or by accessibility actions.
+ * Memoized, so that typing a title or notes renders no rows.
+ */
+export const SortableEntries = memo(EntryGrid);
