@@ -16,7 +16,7 @@ export function formatBlockTiming(block: RunBlock): string {
 }
 
 /** Formats "Series 2 of 3 · Rep 1 of 4". */
-export function formatRepetition(block: RunBlock, repIndex: number): string {
+function formatRepetition(block: RunBlock, repIndex: number): string {
   const { seriesNumber, repNumber } = getRepetitionNumbers(block, repIndex);
   return `Series ${seriesNumber} of ${block.series} · Rep ${repNumber} of ${block.reps}`;
 }
