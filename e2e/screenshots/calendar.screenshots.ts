@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import moment from 'moment';
 import { randomUUID } from 'node:crypto';
-import { buildDemoDocuments } from '../../dev/demo/buildDemoDocuments';
 import type { Coach } from '../support/Coach';
+import { saveDemoDocuments } from '../support/demoClub';
 import { test } from './support/fixtures';
 
 const LONG_TITLE =
@@ -21,9 +21,13 @@ function getTimes(dayOffset: number, time: string, durationMin: number) {
 
 /** The demo club's five weeks, and unplanned weekly trainings for the rest of the season. */
 async function seedSeason(coach: Coach) {
-  for (const document of buildDemoDocuments(coach.club.id)) {
-    await coach.saveDocument(document);
-  }
+  await saveDemoDocuments(coach, [
+    'team',
+    'exercise',
+    'session',
+    'matchSetup',
+    'event',
+  ]);
   const recurrenceId = randomUUID();
   for (let week = -16; week <= 20; week++) {
     await coach.createDocument('event', {
@@ -134,6 +138,18 @@ test('longest text, a deleted plan and a deleted event', async ({
   await coach.saveDocument({ ...event, deleted: true });
   await page.getByText('This event was deleted').waitFor();
   await capture('event-deleted', ['light']);
+});
+
+test('a game is next', async ({ page, device, coach, capture }) => {
+  await seedSeason(coach);
+  await page.clock.setFixedTime(moment().isoWeekday(6).hour(8).toDate());
+  await device.launchSignedIn(coach);
+  await capture('home-game', ['light', 'tablet']);
+  await page.getByText('Coming up').scrollIntoViewIfNeeded();
+  await capture('home-coming-up', ['light']);
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^Event reminders/);
+  await capture('reminder-settings', ['light']);
 });
 
 test('viewer, offline and expired', async ({

@@ -13,8 +13,8 @@ export type PlanRouteParameters = RootParameters['SessionBuilder'] &
   RootParameters['MatchDay'];
 
 /** The plan that `event` links. It is undefined when there is no link, or when `isDeleted`. */
-export function useEventPlan(event: CalendarEvent) {
-  const reference = getLinkedPlan(event);
+export function useEventPlan(event: CalendarEvent | undefined) {
+  const reference = event && getLinkedPlan(event);
   const plan = useDocument(reference?.documentType ?? 'session', reference?.id);
   return { plan, isDeleted: reference !== undefined && plan === undefined };
 }

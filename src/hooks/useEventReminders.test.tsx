@@ -65,6 +65,18 @@ test('permission is asked for the first reminder', async () => {
   expect(app.services.notifications.permission).toBe('granted');
 });
 
+test('a failure to schedule is shown', async () => {
+  jest
+    .spyOn(app.services.notifications, 'replaceScheduled')
+    .mockRejectedValue(new Error('trigger rejected'));
+
+  await app.launch();
+
+  expect(
+    await screen.findByText(/Couldn’t set your reminders/),
+  ).toBeOnTheScreen();
+});
+
 test('a reminder moves with an event that another device moved', async () => {
   const event = addEvent('2027-01-14T18:00');
   await app.launch();

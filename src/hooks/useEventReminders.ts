@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { EVENT_TYPE_LABELS } from '../domain/calendar/eventTypes';
 import { listReminders, type Reminder } from '../domain/calendar/reminders';
 import type { DateFormatter } from '../domain/dateFormatter';
+import { showFlash } from '../services/flashMessage';
 import { MAX_PENDING_COUNTS } from '../services/notifications/selectSchedulable';
 import type { ScheduledNotification } from '../services/notifications/types';
 import { useAuthStatus } from './useAuthStatus';
@@ -32,6 +33,13 @@ function toNotification(
   };
 }
 
+function showSchedulingError() {
+  showFlash({
+    type: 'danger',
+    message: 'Couldn’t set your reminders. Reopen Chalkline to try again.',
+  });
+}
+
 function useDueNotifications(): ScheduledNotification[] {
   const isSignedOut = useAuthStatus() === 'signedOut';
   const [leadMinutes] = usePreference('reminderLeadMinutes');
@@ -54,26 +62,27 @@ function useReminderScheduling() {
   const dueNotifications = useDueNotifications();
   const getDueNotifications = useEffectEvent(() => dueNotifications);
   const signature = JSON.stringify(dueNotifications);
+  // The prompt itself changes the app's state, which must not raise a second one.
+  const isPermissionCheckedRef = useRef(false);
 
   useEffect(() => {
     async function scheduleReminders() {
-      const isNeeded = getDueNotifications().length > 0;
-      if (
-        isNeeded &&
-        (await notifications.getPermission()) === 'undetermined'
-      ) {
-        await notifications.requestPermission();
+      if (getDueNotifications().length > 0 && !isPermissionCheckedRef.current) {
+        isPermissionCheckedRef.current = true;
+        if ((await notifications.getPermission()) === 'undetermined') {
+          await notifications.requestPermission();
+        }
       }
       await notifications.replaceScheduled(
         'eventReminders',
         getDueNotifications(),
       );
     }
-    void scheduleReminders();
+    scheduleReminders().catch(showSchedulingError);
     // Permission may have been granted in the system's settings.
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {
-        void scheduleReminders();
+        scheduleReminders().catch(showSchedulingError);
       }
     });
     return () => subscription.remove();

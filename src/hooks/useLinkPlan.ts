@@ -1,25 +1,24 @@
-import { useCallback } from 'react';
-import {
-  attachPlan,
-  getLinkedPlan,
-  type Plan,
-} from '../domain/calendar/planLinks';
+import { useCallback, useRef } from 'react';
+import { attachPlan, type Plan } from '../domain/calendar/planLinks';
+import { useDocument } from './useDocument';
 import { useDocumentActions } from './useDocumentActions';
+import { useEventPlan } from './useEventPlan';
 
 /**
  * Returns a function for a plan's screen to call after each save. It links the plan to
- * the event `eventId`, unless that event is deleted or already links a live plan.
+ * the event `eventId`, once, if that event had no live plan when the screen opened.
  */
 export function useLinkPlan(eventId: string | undefined): (plan: Plan) => void {
-  const { getDocument, save } = useDocumentActions();
+  const { save } = useDocumentActions();
+  const event = useDocument('event', eventId);
+  const linkedPlan = useEventPlan(event).plan;
+  const isLinkedRef = useRef(linkedPlan !== undefined);
   return useCallback(
     plan => {
-      const event = eventId ? getDocument('event', eventId) : undefined;
-      const link = event && getLinkedPlan(event);
-      if (event && !(link && getDocument(link.documentType, link.id))) {
-        save(event, current => attachPlan(current, plan));
+      if (event && !isLinkedRef.current) {
+        isLinkedRef.current = save(event, current => attachPlan(current, plan));
       }
     },
-    [eventId, getDocument, save],
+    [event, save],
   );
 }

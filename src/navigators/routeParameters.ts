@@ -48,12 +48,14 @@ export type RootParameters = {
   NoteSketch: { noteId: string };
 
   EventDetails: { eventId: string };
+  /** A new event starts on `date`, or takes the date and the link of a plan. */
   EventEditor:
-    | (PlanParameters & {
-        type?: Schemas['CalendarEvent']['type'];
+    | {
+        eventId?: string;
+        date?: string;
         sessionId?: string;
         matchSetupId?: string;
-      })
+      }
     | undefined;
 
   Teams: undefined;

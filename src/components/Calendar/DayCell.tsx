@@ -99,7 +99,7 @@ function EventTitle({ event }: { event: CalendarEvent }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flex: 1, minHeight: 46, alignItems: 'center', gap: 2 },
+  cell: { flex: 1, minHeight: 50, alignItems: 'center', gap: 2 },
   tallCell: {
     minHeight: 104,
     paddingHorizontal: 2,

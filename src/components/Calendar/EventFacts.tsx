@@ -4,8 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
 import { MS_PER_MINUTE } from '../../domain/calendar/dates';
-import { formatTimeRange } from '../../domain/calendar/eventText';
-import { formatDuration } from '../../domain/calendar/reminders';
+import {
+  formatDuration,
+  formatTimeRange,
+} from '../../domain/calendar/eventText';
 import type { CalendarEvent } from '../../domain/documents/types';
 import { formatCount } from '../../domain/text';
 import { toDateKey } from '../../domain/time';

@@ -2,9 +2,11 @@ import moment from 'moment';
 import { DATE_KEY_FORMAT, toDateKey, type DateKey } from '../time';
 
 export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_MINUTE = 60_000;
 
-const MS_PER_DAY = 86_400_000;
+const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 // A DateKey has no time zone, so the arithmetic below runs in UTC, where all days
 // are equally long. It runs for each cell of a grid, which is too often for moment.

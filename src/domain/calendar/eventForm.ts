@@ -29,8 +29,8 @@ import {
   type WeeklyRule,
 } from './recurrence';
 
-export const MAX_LOCATION_LENGTH = 120;
-export const MAX_EVENT_NOTES_LENGTH = 5000;
+const MAX_LOCATION_LENGTH = 120;
+const MAX_EVENT_NOTES_LENGTH = 5000;
 
 const DEFAULT_START_HOUR = 18;
 const DEFAULT_DURATION_MIN = 90;
@@ -127,16 +127,15 @@ export function getDefaultRange(dateKey: DateKey, nowMs: number): TimeRange {
   };
 }
 
-/** Returns the content of a new event at the default time of `dateKey`. */
+/** Returns the content of a new training at the default time of `dateKey`. */
 export function createEvent(
-  type: EventType,
   dateKey: DateKey,
   nowMs: number,
 ): DocumentContent<'event'> {
   return {
     ...serializeRange(getDefaultRange(dateKey, nowMs)),
-    type,
-    title: EVENT_TYPE_LABELS[type],
+    type: 'training',
+    title: EVENT_TYPE_LABELS.training,
     location: '',
   };
 }

@@ -1,7 +1,13 @@
 import type { DateFormatter } from '../dateFormatter';
 import type { CalendarEvent } from '../documents/types';
+import { formatCount } from '../text';
 import { toDateKey, type DateKey } from '../time';
-import { countDaysBetween, DAYS_PER_WEEK } from './dates';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from './dates';
 import type { DayEvent } from './schedule';
 
 type EventTimes = Pick<CalendarEvent, 'start' | 'end'>;
@@ -65,4 +71,17 @@ export function formatDateRange(
     .filter((_, index) => index === 0 || index === dates.length - 1)
     .map(date => formatDate(date, 'dayMonth'))
     .join(' – ');
+}
+
+/** Formats "45 min", "2 h", "1 h 30 min" or "3 days". */
+export function formatDuration(totalMinutes: number): string {
+  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
+  const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const parts = [
+    days > 0 && formatCount(days, 'day'),
+    hours > 0 && `${hours} h`,
+    minutes > 0 && `${minutes} min`,
+  ];
+  return parts.filter(Boolean).join(' ') || '0 min';
 }

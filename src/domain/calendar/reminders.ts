@@ -1,10 +1,7 @@
 import type { CalendarEvent } from '../documents/types';
-import { formatCount } from '../text';
-import { MS_PER_MINUTE } from './dates';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from './dates';
+import { formatDuration } from './eventText';
 import { findEntriesBetween, type Schedule } from './schedule';
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** Minutes before the start. `null` turns reminders off. */
 export type ReminderLead = number | null;
@@ -22,19 +19,6 @@ export const REMINDER_LEADS: ReminderLead[] = [
 export interface Reminder {
   event: CalendarEvent;
   triggerAt: number;
-}
-
-/** Formats "45 min", "2 h", "1 h 30 min" or "3 days". */
-export function formatDuration(totalMinutes: number): string {
-  const days = Math.floor(totalMinutes / MINUTES_PER_DAY);
-  const hours = Math.floor((totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
-  const minutes = totalMinutes % MINUTES_PER_HOUR;
-  const parts = [
-    days > 0 && formatCount(days, 'day'),
-    hours > 0 && `${hours} h`,
-    minutes > 0 && `${minutes} min`,
-  ];
-  return parts.filter(Boolean).join(' ') || '0 min';
 }
 
 export function formatReminderLead(lead: ReminderLead): string {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getTimes,
   pressButton,
@@ -86,6 +86,24 @@ test('"Copy last session" links a copy of the team’s own last session', async 
     date: '2027-01-14',
     exerciseIds,
   });
+});
+
+test('a match day that is created from a game is linked to it', async () => {
+  const app = new TestApp();
+  const game = app.club.createDocument('event', {
+    ...getTimes('2027-01-16T10:00'),
+    type: 'game',
+  });
+  await openDetails(app, game);
+
+  await pressButton('New match day');
+  fireEvent.changeText(await screen.findByLabelText('Opponent'), 'Oakwood');
+  await pressButton(/^(Save|Create)/);
+  await app.settle();
+
+  expect(app.club.listDocuments('matchSetup')).toMatchObject([
+    { id: app.club.listDocuments('event')[0].matchSetupId, date: '2027-01-16' },
+  ]);
 });
 
 test('a viewer sees the event without its edit controls', async () => {

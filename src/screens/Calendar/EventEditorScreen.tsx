@@ -8,6 +8,7 @@ import { useDocument } from '../../hooks/useDocument';
 import { useDraft } from '../../hooks/useDraft';
 import type { SavedEventForm } from '../../hooks/useEventActions';
 import { getPlanRoute } from '../../hooks/useEventPlan';
+import { useTeamFilter } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigators/routeParameters';
 import { showFlash } from '../../services/flashMessage';
 
@@ -18,16 +19,18 @@ export function EventEditorScreen({
   const session = useDocument('session', params.sessionId);
   const matchSetup = useDocument('matchSetup', params.matchSetupId);
   const sourcePlan = session ?? matchSetup;
+  const { myTeams } = useTeamFilter();
+  const defaultTeam = myTeams.length === 1 ? myTeams[0] : undefined;
   const isNew = params.eventId === undefined;
 
   const draft = useDraft('event', params.eventId, {
     createContent() {
       const nowMs = Date.now();
       const date = sourcePlan?.date ?? params.date ?? toDateKey(nowMs);
-      const event = createEvent(params.type ?? 'training', date, nowMs);
+      const event = createEvent(date, nowMs);
       return sourcePlan
         ? attachPlan(event, sourcePlan)
-        : { ...event, teamId: params.teamId };
+        : { ...event, team: defaultTeam?.name, teamId: defaultTeam?.id };
     },
   });
 
