@@ -2,6 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { NavigationProp } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createWebSocketClass } from '../dev/inMemoryServer/createWebSocketClass';
 import { InMemoryServer } from '../dev/inMemoryServer/InMemoryServer';
 import { saveSignIn } from '../dev/saveSignIn';
@@ -33,6 +34,9 @@ export class TestApp {
   readonly services = createInMemoryServices();
   readonly user: User;
   readonly club: SeededClub;
+  private readonly appStateListeners = new Set<
+    (state: AppStateStatus) => void
+  >();
   private readonly networkListeners = new Set<(state: NetInfoState) => void>();
 
   constructor({ role = 'admin', user }: TestAppOptions = {}) {
@@ -46,6 +50,12 @@ export class TestApp {
 
     axios.defaults.adapter = this.server.adapter;
     Object.assign(globalThis, { WebSocket: createWebSocketClass(this.server) });
+    jest
+      .mocked(AppState.addEventListener)
+      .mockImplementation((_type, listener) => {
+        this.appStateListeners.add(listener);
+        return { remove: () => this.appStateListeners.delete(listener) };
+      });
     jest.mocked(NetInfo.addEventListener).mockImplementation(listener => {
       this.networkListeners.add(listener);
       listener(this.getNetworkState());
@@ -93,6 +103,11 @@ export class TestApp {
     act(() => {
       this.networkListeners.forEach(notify => notify(this.getNetworkState()));
     });
+    await this.settle();
+  }
+
+  async setAppState(state: AppStateStatus): Promise<void> {
+    act(() => [...this.appStateListeners].forEach(notify => notify(state)));
     await this.settle();
   }
 

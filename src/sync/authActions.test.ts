@@ -34,6 +34,14 @@ test('a rejected refresh signs the user out', async () => {
 test.each([
   ['a sign-out', async () => actions.signOut()],
   [
+    'a loss of the keychain’s key',
+    async () => {
+      device.storages.secureStorage.remove('v1/credentials');
+      device.restart();
+      actions = createAuthActions(device.dataLayer);
+    },
+  ],
+  [
     'a rejected refresh',
     async () => {
       device.server.database.endSignIns(device.user.id);

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TestApp } from '../../../test/TestApp';
 
 let app;
@@ -35,12 +34,7 @@ test('reconnecting sends the change', async () => {
 
 test('a return to the foreground sends the change', async () => {
   app.server.isOffline = false;
-  act(() => {
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    );
-  });
-  await app.settle();
+  await app.setAppState('active');
   expect(app.club.listDocuments('note')).toMatchObject([{ deleted: false }]);
 });
 

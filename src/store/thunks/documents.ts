@@ -17,6 +17,9 @@ import {
 } from './drafts';
 import { enqueueMutations } from './mutations';
 
+/** Older than any version that the server assigns. */
+const UNMATCHED_VERSION = 1;
+
 /**
  * The fields to set, or a pure function that derives them from the current
  * document. A field set to undefined is removed.
@@ -128,10 +131,24 @@ export function restoreDocuments(ids: string[]): AppThunk {
   return updateDocuments(ids, document => ({ ...document, deleted: false }));
 }
 
-/** Saves each of `documents` over the current document with its id. */
+/**
+ * Saves each of `documents` over the current document with its id. A draft keeps
+ * its own content, so it is given a version that makes its save a conflict.
+ */
 export function replaceDocuments(documents: ClubDocument[]): AppThunk {
-  return updateDocuments(
-    documents.map(({ id }) => id),
-    current => documents.find(({ id }) => id === current.id) ?? current,
-  );
+  return (dispatch, getState, { persistence }) => {
+    const updatedAt = dispatch(getTimestamp());
+    const replacements = documents.flatMap((replacement): ClubDocument[] => {
+      const draft = getState().drafts[replacement.id];
+      if (draft) {
+        const document = { ...draft.document, version: UNMATCHED_VERSION };
+        dispatch(writeDraft({ ...draft, document }));
+      }
+      const current = selectDocument(getState(), persistence, replacement.id);
+      return current
+        ? [{ ...replacement, version: current.version, updatedAt }]
+        : [];
+    });
+    dispatch(enqueueMutations(replacements));
+  };
 }

@@ -4,6 +4,7 @@ import {
   createDocuments,
   createDraft,
   deleteDocuments,
+  replaceDocuments,
   toDocumentEdit,
 } from './documents';
 import { closeDraft, editDraft, openDraft, saveDraft } from './drafts';
@@ -103,6 +104,13 @@ test('a one-step save does not publish the draft’s edits', () => {
   typeIntoDraft({ body: 'typed' });
   device.saveNote(note.id, { isPinned: true });
   expect(device.getNote(note.id).body).toBe('original');
+});
+
+test('replacing a document keeps both the replacement and its draft’s edits', async () => {
+  typeIntoDraft({ body: 'typed' });
+  device.dispatch(replaceDocuments([{ ...note, body: 'chosen' }]));
+  const notes = await saveAndListServerNotes();
+  expect(notes.map(({ body }) => body).sort()).toEqual(['chosen', 'typed']);
 });
 
 test('a save on leaving does not bring back a document that the coach deleted', async () => {
