@@ -38,7 +38,7 @@ function hasGoalkeeper(kind: SurfaceKind, formation?: Formation): boolean {
 }
 
 /** The number of players, the goalkeeper included. */
-export function getTeamSize(kind: SurfaceKind, formation: Formation): number {
+function getTeamSize(kind: SurfaceKind, formation: Formation): number {
   const outfieldCount =
     formation.phase === 'lineUp'
       ? formation.rows.flat().length

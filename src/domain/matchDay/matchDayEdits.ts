@@ -118,9 +118,13 @@ export function setFormationFrame<Stored extends MatchDay>(
   matchDay: Stored,
   formationFrame: Frame,
 ): Stored {
-  const starters = formationFrame.items
-    .filter(isPositionToken)
-    .flatMap(token => token.playerName ?? []);
+  const listNames = ({ items }: Frame) =>
+    items.filter(isPositionToken).flatMap(token => token.playerName ?? []);
+  const formerNames = listNames(matchDay.formationFrame);
+  const unplacedStarters = matchDay.starters.filter(
+    name => !formerNames.includes(name),
+  );
+  const starters = [...listNames(formationFrame), ...unplacedStarters];
   const subs = [...matchDay.subs, ...matchDay.starters].filter(
     name => !starters.includes(name),
   );

@@ -32,8 +32,8 @@ export interface SurfaceGeometry extends SurfaceDimensions {
 
 export const MIN_GRID_SIDE_METERS = 5;
 export const MAX_GRID_SIDE_METERS = 120;
-export const DEFAULT_GRID_LENGTH_METERS = 30;
-export const DEFAULT_GRID_WIDTH_METERS = 20;
+const DEFAULT_GRID_LENGTH_METERS = 30;
+const DEFAULT_GRID_WIDTH_METERS = 20;
 
 const GRID_MARGIN_RATIO = 0.1;
 

@@ -25,9 +25,7 @@ export function createTeamNameSchema(otherTeams: readonly { name: string }[]) {
 }
 
 /** Line-ups list players by name, so it differs from those of `otherPlayers`. */
-export function createPlayerNameSchema(
-  otherPlayers: readonly { name: string }[],
-) {
+function createPlayerNameSchema(otherPlayers: readonly { name: string }[]) {
   return createTitleSchema('Enter the player’s name.').test(
     'unique',
     'Another player has this name. Add an initial to tell them apart.',
