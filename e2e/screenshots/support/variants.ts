@@ -46,8 +46,10 @@ export function getRequestedVariantNames(): VariantName[] | undefined {
 /** Changes the display of the running app, which keeps its screen and state. */
 export async function applyVariant(device: Device, name: VariantName) {
   const { display, colorScheme, fontScale } = VARIANTS[name];
-  await device.setDisplay(display);
   await device.page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render reads the scheme before the next frame.
+  await device.page.evaluate(() => new Promise(requestAnimationFrame));
+  await device.setDisplay(display);
   await device.page.evaluate(
     scale => window.chalkline.setFontScale(scale),
     fontScale,
