@@ -235,3 +235,20 @@ it('playback shows every token where its frame has it', () => {
     );
   });
 });
+
+it('a visible token never jumps during playback', () => {
+  checkFinalBoards(({ frames }) => {
+    for (const track of Object.values(buildTimeline(frames).tracksByItemId)) {
+      for (const timeMs of track.moves.flatMap(move => [
+        move.startMs,
+        move.endMs,
+      ])) {
+        const before = sampleTrack(track, timeMs - 0.01);
+        const after = sampleTrack(track, timeMs + 0.01);
+        expect(
+          Math.hypot(after.x - before.x, after.y - before.y) * before.opacity,
+        ).toBeLessThan(0.01);
+      }
+    }
+  });
+});

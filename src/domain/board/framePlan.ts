@@ -90,8 +90,8 @@ export function planLines(
   lines: readonly BoardItem[],
 ): FramePlan {
   const plan = createInitialPlan(frame.items.filter(item => !isLine(item)));
-  // A receiver's runs lead to the reception point, so they do not carry the ball.
-  const receiverIds = new Set<string>();
+  // A receiver's runs lead to the reception point, so they do not carry a ball that is still on its way.
+  const arrivingBallIds = new Set<string>();
 
   lines.forEach((storedLine, index) => {
     const source = findItem(frame, storedLine.sourceItemId);
@@ -110,14 +110,16 @@ export function planLines(
     if (!source) {
       return;
     }
+    const carriedBallIds = listCarriedBallIds(plan, source.id);
     if (requiresBall(line)) {
-      receiverIds.delete(source.id);
+      carriedBallIds.forEach(id => arrivingBallIds.delete(id));
     }
 
-    const carriedBallIds = listCarriedBallIds(plan, source.id);
     if (isMovementLine(line)) {
       plan.positions.set(source.id, getEndPoint(line));
-      const movedBallIds = receiverIds.has(source.id) ? [] : carriedBallIds;
+      const movedBallIds = carriedBallIds.filter(
+        id => !arrivingBallIds.has(id),
+      );
       if (target && isLooseBall(plan, target.id)) {
         movedBallIds.push(target.id);
       }
@@ -128,7 +130,7 @@ export function planLines(
     if (ballId !== undefined) {
       recordBallLine(plan, ballId, line, target?.id);
       if (target) {
-        receiverIds.add(target.id);
+        arrivingBallIds.add(ballId);
       }
     }
   });

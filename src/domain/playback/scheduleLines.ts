@@ -37,6 +37,29 @@ function divideInterval(
   }
 }
 
+/** Spreads one ball's lines over the transition, around any that it shares with a ball that is already scheduled. */
+function scheduleBallLines(
+  intervals: Map<string, Interval>,
+  lines: readonly BoardItem[],
+): void {
+  let start = 0;
+  let pendingLines: BoardItem[] = [];
+  for (const line of lines) {
+    const sharedInterval = intervals.get(line.id);
+    if (sharedInterval) {
+      divideInterval(intervals, pendingLines, {
+        start,
+        end: sharedInterval.start,
+      });
+      start = sharedInterval.end;
+      pendingLines = [];
+    } else {
+      pendingLines.push(line);
+    }
+  }
+  divideInterval(intervals, pendingLines, { start, end: 1 });
+}
+
 /** Fits a player's off-ball movements between their ball actions, ending as the next pass reaches them. */
 function scheduleOffBallLines(
   intervals: Map<string, Interval>,
@@ -70,9 +93,9 @@ function scheduleOffBallLines(
 /** When each line that moves something plays, by line id. Each ball's lines set the pace. */
 export function scheduleLines(plan: FramePlan): Map<string, Interval> {
   const intervals = new Map<string, Interval>();
-  for (const lines of plan.linesByBallId.values()) {
-    divideInterval(intervals, lines, { start: 0, end: 1 });
-  }
+  [...plan.linesByBallId.values()]
+    .sort((first, second) => second.length - first.length)
+    .forEach(lines => scheduleBallLines(intervals, lines));
   const ballLines = plan.lines.filter(isBallLine);
   for (const [playerId, playerLines] of groupLinesBySource(plan.lines)) {
     const receptionTimes = ballLines
