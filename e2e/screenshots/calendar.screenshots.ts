@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Coach } from '../support/Coach';
 import { saveDemoDocuments } from '../support/demoClub';
 import { test } from './support/fixtures';
+import { applyVariant } from './support/variants';
 
 const LONG_TITLE =
   'Regional under-15 development tournament, group stage and knock-out rounds, 2027';
@@ -73,8 +74,11 @@ test('home and calendar in a full season', async ({
   await capture('calendar-month-landscape', ['landscape']);
   await page.getByRole('tab', { name: 'Week' }).tap();
   await capture('calendar-week');
-  await page.getByRole('img', { name: /^U15/ }).scrollIntoViewIfNeeded();
-  await capture('calendar-load');
+  for (const variantName of ['light', 'small', 'largeText'] as const) {
+    await applyVariant(device, variantName);
+    await page.getByRole('img', { name: /^U15/ }).scrollIntoViewIfNeeded();
+    await capture(`calendar-load-${variantName}`, [variantName]);
+  }
   await tapButton(page, /^Filter/);
   await page.getByRole('checkbox', { name: 'Game' }).tap();
   await capture('calendar-filter');

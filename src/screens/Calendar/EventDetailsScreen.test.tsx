@@ -98,7 +98,7 @@ test('a match day that is created from a game is linked to it', async () => {
 
   await pressButton('New match day');
   fireEvent.changeText(await screen.findByLabelText('Opponent'), 'Oakwood');
-  await pressButton(/^(Save|Create)/);
+  await pressButton('Pick the line-up');
   await app.settle();
 
   expect(app.club.listDocuments('matchSetup')).toMatchObject([
