@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Vibration } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
 import { TestApp } from '../../../test/TestApp';
 
 const START_TIME = Date.now();
@@ -12,20 +12,12 @@ beforeEach(() => {
     .spyOn(Vibration, 'vibrate')
     .mockImplementation(() => {})
     .mockClear();
-  AppState.addEventListener.mockClear();
 });
 
 afterEach(() => clock.mockRestore());
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function changeAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(
-    ([type]) => type === 'change',
-  );
-  await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
 function setElapsedSeconds(seconds) {
@@ -120,7 +112,7 @@ test('a manual duration is one countdown', async () => {
 test('the background has a notification for each change', async () => {
   const { app } = await startRun();
 
-  await changeAppState('background');
+  await app.setAppState('background');
 
   const offsets = app.services.notifications.scheduled.runTimer.map(
     ({ triggerAt }) => (triggerAt - START_TIME) / 1000,
@@ -130,9 +122,9 @@ test('the background has a notification for each change', async () => {
 
 test('the foreground has no notifications', async () => {
   const { app } = await startRun();
-  await changeAppState('background');
+  await app.setAppState('background');
 
-  await changeAppState('active');
+  await app.setAppState('active');
 
   expect(app.services.notifications.scheduled.runTimer).toEqual([]);
 });
