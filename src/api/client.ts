@@ -17,7 +17,7 @@ declare module 'axios' {
     isAnonymous?: boolean;
     /** Set on the one retry that follows a refresh. */
     isRetry?: boolean;
-    /** Tells the API's body from a captive portal's. Default: any JSON object. */
+    /** Tells the API's body from a captive portal's. By default, it is a JSON object. */
     isExpectedBody?: (body: unknown) => boolean;
   }
 }

@@ -15,7 +15,7 @@ export const getPendingDocuments = weakMapMemoize(
 );
 
 /** The server's copy, from any of the user's clubs. */
-export function selectCachedDocument(
+function selectCachedDocument(
   state: RootState,
   persistence: Persistence,
   id: string,

@@ -1,7 +1,7 @@
 import type { AppThunk } from '../createStore';
 
 /** The server's time, as far as the last pull tells it. */
-export function getServerTimeMs(): AppThunk<number> {
+function getServerTimeMs(): AppThunk<number> {
   return (_dispatch, getState, { getDeviceTimeMs }) =>
     getDeviceTimeMs() + getState().account.clockOffsetMs;
 }

@@ -31,10 +31,7 @@ export function writeDraft(draft: Draft): AppThunk {
   };
 }
 
-export function createCleanDraft(
-  document: ClubDocument,
-  openCount: number,
-): Draft {
+function createCleanDraft(document: ClubDocument, openCount: number): Draft {
   return { document, original: document, isDirty: false, openCount };
 }
 
