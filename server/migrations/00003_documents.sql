@@ -12,6 +12,8 @@ CREATE TABLE documents (
     body               json COMPRESSION lz4 NOT NULL
 );
 CREATE UNIQUE INDEX documents_club_id_version ON documents (club_id, version);
+-- MAIN keeps a compressed exercise in its row, which saves a TOAST insert and lookup.
+ALTER TABLE documents ALTER body SET STORAGE MAIN;
 
 -- result is the response body. It is null when the outcome was role_forbidden.
 CREATE TABLE write_records (
@@ -24,6 +26,7 @@ CREATE TABLE write_records (
     PRIMARY KEY (club_id, user_id, idempotency_key)
 );
 CREATE INDEX write_records_created_at ON write_records (created_at);
+ALTER TABLE write_records ALTER result SET STORAGE MAIN;
 
 -- +goose Down
 DROP TABLE write_records, documents;

@@ -99,10 +99,12 @@ func TestLogOutStopsBothTokensAtOnce(t *testing.T) {
 }
 
 func TestLogOutStopsWritesAndPulls(t *testing.T) {
-	club := startServer(t).CreateClub()
+	server := startServer(t)
+	club := server.CreateClub()
 
 	club.Admin.Call("POST", "/auth/logout", nil)
 
 	club.Admin.Put(club.NewDocument("note")).RequireError(http.StatusUnauthorized, "unauthorized")
 	club.Admin.Call("GET", "/sync", nil).RequireError(http.StatusUnauthorized, "unauthorized")
+	assert.Zero(t, server.CountRows("documents"))
 }

@@ -9,11 +9,13 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"slices"
 	"syscall"
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"chalkline.app/server/internal/app"
@@ -28,7 +30,14 @@ const usage = `usage:
   chalkline clubs --email ADDRESS
   chalkline subscription set --club ID --status trial|active|canceled|expired [--until DATE]`
 
+// defaultGCPercent applies unless GOGC is set. The live heap is small, so Go's
+// default of 100 would collect after every few dozen writes.
+const defaultGCPercent = 300
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := run(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()
@@ -59,6 +68,7 @@ func serve(ctx context.Context, environment map[string]string, output io.Writer)
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redis.SetLogger(redisLogger{logger})
 	return withDatabase(ctx, environment, func(db *gorm.DB) error {
 		if err := migrations.CheckApplied(ctx, db); err != nil {
 			return err
@@ -85,4 +95,13 @@ func withDatabase(ctx context.Context, environment map[string]string, action fun
 		return err
 	}
 	return errors.Join(action(db), database.Close(db))
+}
+
+// redisLogger keeps the messages of go-redis in the structured log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, "go-redis", "detail", fmt.Sprintf(format, args...))
 }

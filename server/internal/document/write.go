@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"chalkline.app/server/internal/apperror"
+	"chalkline.app/server/internal/auth"
 	"chalkline.app/server/internal/club"
 	"chalkline.app/server/internal/database"
 )
@@ -35,7 +36,7 @@ func NewService(db *gorm.DB, now func() time.Time, notifier club.Notifier) *Serv
 
 // WriteRequest is one user's write. An empty IdempotencyKey records no outcome.
 type WriteRequest struct {
-	UserID         uuid.UUID
+	auth.Principal
 	IdempotencyKey string
 	Document       Document
 }
@@ -46,7 +47,8 @@ type writeReport struct {
 	notifiedUserIDs []uuid.UUID
 }
 
-// Write applies the write rule and returns the WriteResult JSON.
+// Write applies the write rule and returns the WriteResult JSON. It refuses an
+// ended sign-in as it does a non-member, with club.ErrMembershipRevoked.
 //
 // The first attempt reads without a lock, then commits in one statement that
 // takes the club's row lock and succeeds only if the club's revision is still

@@ -40,7 +40,8 @@ FROM memberships m
 JOIN clubs c ON c.id = m.club_id
 LEFT JOIN write_records r ON r.club_id = m.club_id AND r.user_id = m.user_id AND r.idempotency_key = ?
 LEFT JOIN documents d ON d.id = ?
-WHERE m.club_id = ? AND m.user_id = ? AND m.status = 'active'`
+WHERE m.club_id = ? AND m.user_id = ? AND m.status = 'active'
+  AND EXISTS (SELECT FROM auth_sessions WHERE id = ?)`
 
 func readWriteState(db *gorm.DB, request WriteRequest) (writeState, error) {
 	var (
@@ -50,7 +51,8 @@ func readWriteState(db *gorm.DB, request WriteRequest) (writeState, error) {
 		memberIDsJSON []byte
 		storedBody    []byte
 	)
-	err := db.Raw(readWriteStateSQL, write.Version, request.IdempotencyKey, write.ID, write.ClubID, request.UserID).Row().Scan(
+	query := db.Raw(readWriteStateSQL, write.Version, request.IdempotencyKey, write.ID, write.ClubID, request.UserID, request.AuthSessionID)
+	err := query.Row().Scan(
 		&state.role, &state.subscription.SubscriptionStatus, &state.subscription.SubscriptionExpiresAt, &state.subscription.TrialEndsAt,
 		&state.revision, &state.lastVersion, &state.documentCount,
 		&memberIDsJSON,
@@ -103,7 +105,7 @@ const (
 	recordOutcomeSQL = `, recorded AS (
 	INSERT INTO write_records (club_id, user_id, idempotency_key, document_id, created_at, result)
 	SELECT id, ?, ?, ?, ?, ? FROM locked)`
-	countLockedSQL = ` SELECT FROM locked`
+	selectLockedSQL = ` SELECT FROM locked`
 )
 
 func commitWrite(db *gorm.DB, request WriteRequest, state writeState, changes writeChanges, now time.Time) error {
@@ -127,7 +129,7 @@ func commitWrite(db *gorm.DB, request WriteRequest, state writeState, changes wr
 		statement += recordOutcomeSQL
 		values = append(values, request.UserID, request.IdempotencyKey, request.Document.ID, now, changes.result)
 	}
-	commit := db.Exec(statement+countLockedSQL, values...)
+	commit := db.Exec(statement+selectLockedSQL, values...)
 	if commit.Error != nil {
 		return fmt.Errorf("commit write: %w", commit.Error)
 	}

@@ -28,8 +28,11 @@ const (
 type operation struct {
 	acceptsToken  bool
 	requiresToken bool
-	parameters    openapi3.Parameters
-	bodySchema    *openapi3.Schema
+	// checksOwnAuthSession is true for the write route, which saves a round trip
+	// by checking the sign-in in the statement that reads the membership.
+	checksOwnAuthSession bool
+	parameters           openapi3.Parameters
+	bodySchema           *openapi3.Schema
 }
 
 // indexOperations keys spec's operations as getRoute does.
@@ -44,9 +47,10 @@ func indexOperations(spec *openapi3.T) map[string]operation {
 			}
 			isAnonymous := func(requirement openapi3.SecurityRequirement) bool { return len(requirement) == 0 }
 			indexed := operation{
-				acceptsToken:  len(security) > 0,
-				requiresToken: len(security) > 0 && !slices.ContainsFunc(security, isAnonymous),
-				parameters:    slices.Concat(pathItem.Parameters, definition.Parameters),
+				acceptsToken:         len(security) > 0,
+				requiresToken:        len(security) > 0 && !slices.ContainsFunc(security, isAnonymous),
+				checksOwnAuthSession: definition.OperationID == "putDocument",
+				parameters:           slices.Concat(pathItem.Parameters, definition.Parameters),
 			}
 			if definition.RequestBody != nil {
 				indexed.bodySchema = definition.RequestBody.Value.Content.Get(gin.MIMEJSON).Schema.Value
@@ -67,7 +71,7 @@ func (s *server) enforceContract(c *gin.Context) {
 	}
 	hasToken := c.GetHeader("Authorization") != ""
 	if current.requiresToken || (current.acceptsToken && hasToken) {
-		if hasFailed(c, s.authenticate(c)) {
+		if hasFailed(c, s.authenticate(c, current)) {
 			return
 		}
 	}
@@ -78,7 +82,7 @@ func (s *server) enforceContract(c *gin.Context) {
 	}
 }
 
-func (s *server) authenticate(c *gin.Context) error {
+func (s *server) authenticate(c *gin.Context, current operation) error {
 	scheme, accessToken, _ := strings.Cut(c.GetHeader("Authorization"), " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		accessToken = ""
@@ -88,6 +92,9 @@ func (s *server) authenticate(c *gin.Context) error {
 		return err
 	}
 	c.Set(principalKey, principal)
+	if current.checksOwnAuthSession {
+		return nil
+	}
 	return s.Auth.CheckAuthSession(c.Request.Context(), principal)
 }
 

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"cmp"
 	"encoding/json"
 	"net/http"
 	"strconv"
@@ -14,22 +15,25 @@ import (
 )
 
 func (s *server) PutDocument(c *gin.Context, documentType api.DocumentType, id api.ID, params api.PutDocumentParams) {
-	body, err := readBody(c, maxBodyBytes)
-	if hasFailed(c, err) {
+	result, err := s.writeDocument(c, documentType, id, getValue(params.IdempotencyKey))
+	if err != nil {
+		// An ended sign-in outranks any other refusal.
+		abortWithError(c, cmp.Or(s.Auth.CheckAuthSession(c.Request.Context(), getPrincipal(c)), err))
 		return
+	}
+	writeJSONParts(c, result)
+}
+
+func (s *server) writeDocument(c *gin.Context, documentType api.DocumentType, id api.ID, idempotencyKey string) (json.RawMessage, error) {
+	body, err := readBody(c, maxBodyBytes)
+	if err != nil {
+		return nil, err
 	}
 	parsed, err := s.parser.Parse(string(documentType), id, body)
-	if hasFailed(c, err) {
-		return
+	if err != nil {
+		return nil, err
 	}
-	result, err := s.Documents.Write(c.Request.Context(), document.WriteRequest{
-		UserID:         getPrincipal(c).UserID,
-		IdempotencyKey: getValue(params.IdempotencyKey),
-		Document:       parsed,
-	})
-	if !hasFailed(c, err) {
-		writeJSONParts(c, result)
-	}
+	return s.Documents.Write(c.Request.Context(), document.WriteRequest{Principal: getPrincipal(c), IdempotencyKey: idempotencyKey, Document: parsed})
 }
 
 func (s *server) PullChanges(c *gin.Context, params api.PullChangesParams) {
@@ -58,7 +62,7 @@ func (s *server) PullChanges(c *gin.Context, params api.PullChangesParams) {
 	// would scan each again. Quotes in strings are escaped, so only the key matches.
 	arrayStart := []byte(`"documents":[`)
 	before, after, _ := bytes.Cut(envelope, arrayStart)
-	writeJSONParts(c, before, arrayStart, page.DocumentsJSON, after)
+	writeJSONParts(c, before, arrayStart, page.DocumentsJSON.Bytes(), after)
 }
 
 func (s *server) OpenLiveUpdates(c *gin.Context) {
