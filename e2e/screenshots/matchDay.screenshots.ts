@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import moment from 'moment';
 import type { Sport, Surface } from '../../src/domain/documents/types';
 import { createMatchDay } from '../../src/domain/matchDay/matchDayEdits';
 import { readSquad } from '../../src/domain/matchDay/squad';
@@ -133,4 +134,24 @@ test('match day in other sports, for a viewer', async ({
     await device.page.getByText('Substitutes').last().waitFor();
     await capture(`match-day-viewer-${sport}`, ['light', 'small']);
   }
+});
+
+test('a season of match days', async ({ page, device, coach, capture }) => {
+  const [latest] = await Promise.all(
+    Array.from({ length: 40 }, (_, weekIndex) =>
+      coach.createDocument('matchSetup', {
+        ...buildFilledMatchDay('futsal'),
+        date: moment().subtract(weekIndex, 'weeks').format('YYYY-MM-DD'),
+      }),
+    ),
+  );
+  await device.launchSignedIn(coach);
+  await device.openTab('Plans');
+  await page.getByRole('tab', { name: 'Match days' }).tap();
+  await capture('match-days-season', ['light', 'small']);
+
+  await page.getByRole('button', { name: /^vs / }).first().tap();
+  await coach.saveDocument({ ...latest!, deleted: true });
+  await page.getByText('This match day was deleted').waitFor();
+  await capture('match-day-deleted', ['light']);
 });
