@@ -48,7 +48,7 @@ export function PurchaseSection({ club }: { club: Club }) {
       ) : (
         <PlanCards value={planId} onChange={setPlanId} />
       )}
-      {notice && (
+      {notice && (notice.isError || !isActive) && (
         <Banner
           tone={notice.isError ? 'red' : 'gray'}
           message={notice.message}
