@@ -85,7 +85,7 @@ export class Database {
   addSignIn(user: User, isByCode = false): AuthResponse {
     const tokens = { accessToken: createUuid(), refreshToken: createUuid() };
     this.signIns.add({ ...tokens, userId: user.id, isByCode });
-    return { ...tokens, user };
+    return { ...tokens, user: { ...user } };
   }
 
   findSignIn(accessToken: string | undefined): SignIn | undefined {

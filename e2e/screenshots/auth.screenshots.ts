@@ -12,7 +12,7 @@ test('welcome', async ({ device, page, capture }) => {
 
   await page.getByRole('tab', { name: 'Create account' }).tap();
   await page.getByLabel('Email', { exact: true }).fill('sam@club');
-  await page.getByRole('button', { name: 'Create account' }).tap();
+  await device.tapButton('Create account');
   await capture('welcome-invalid', ['light', 'small']);
 
   await page.getByRole('tab', { name: 'Sign in' }).tap();
@@ -25,7 +25,7 @@ test('welcome', async ({ device, page, capture }) => {
 test('sign-in code', async ({ device, page, server, coach, capture }) => {
   await device.launch();
   await page.getByLabel('Email', { exact: true }).fill(coach.email);
-  await page.getByRole('button', { name: 'Forgot your password?' }).tap();
+  await device.tapButton('Forgot your password?');
   await page.getByLabel('Code', { exact: true }).fill('481');
   await capture('enter-code');
 
@@ -37,7 +37,7 @@ test('sign-in code', async ({ device, page, server, coach, capture }) => {
   await page.getByText('Choose a new password').waitFor();
   await capture('new-password');
 
-  await page.getByRole('button', { name: 'Not now' }).tap();
+  await device.tapButton('Not now');
   await device.openLink('chalkline://sign-in/another');
   await page.getByText('Use this link?').waitFor();
   await capture('sign-in-link', ['light', 'dark', 'largeText']);
@@ -50,10 +50,10 @@ test('onboarding', async ({ device, page, server, capture }) => {
   await capture('onboarding');
 
   await page.getByRole('radio', { name: 'Basketball' }).tap();
-  await page.getByRole('button', { name: 'Start free trial' }).tap();
+  await device.tapButton('Start free trial');
   await capture('onboarding-invalid', ['light', 'landscape']);
 
-  await page.getByRole('button', { name: 'I have an invite' }).tap();
+  await device.tapButton('I have an invite');
   await page.getByLabel('Invite link').waitFor();
   await capture('join-club', ['light', 'dark', 'largeText']);
 });
@@ -66,7 +66,7 @@ test('invite', async ({ device, page, server, capture }) => {
   await capture('welcome-invited', ['light', 'small']);
 
   await page.getByLabel('Password', { exact: true }).fill('long-enough');
-  await page.getByRole('button', { name: 'Create account' }).tap();
+  await device.tapButton('Create account');
   await page.getByRole('button', { name: 'Join the staff' }).waitFor();
   await capture('invite');
 
@@ -86,7 +86,7 @@ test('no club', async ({ device, page, coach, capture }) => {
   await page.getByText('You’re not in a club').waitFor();
   await capture('no-club');
 
-  await page.getByRole('button', { name: 'Create a club' }).tap();
+  await device.tapButton('Create a club');
   await page.getByLabel('Club name').waitFor();
   await capture('create-club', ['light', 'dark']);
 });

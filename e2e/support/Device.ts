@@ -54,11 +54,16 @@ export class Device {
   async signIn({ email, password }: Pick<Account, 'email' | 'password'>) {
     await this.page.getByLabel('Email', { exact: true }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
-    await this.page.getByRole('button', { name: 'Sign in', exact: true }).tap();
+    await this.tapButton('Sign in');
   }
 
   async openTab(name: 'Home' | 'Library' | 'Plans' | 'Calendar' | 'Club') {
     await this.page.getByRole('tab', { name, exact: true }).tap();
+  }
+
+  /** A string must equal the button's whole accessible name. */
+  async tapButton(name: string | RegExp) {
+    await this.page.getByRole('button', { name, exact: true }).tap();
   }
 
   /** Opens a deep link in the running app. */

@@ -88,12 +88,18 @@ export class TestServer {
     return new Coach(account, admin.club);
   }
 
+  listMails(email: string): Promise<Mail[]> {
+    return this.request(
+      'GET',
+      `/dev/mailbox?${new URLSearchParams({ to: email })}`,
+    );
+  }
+
   /** Returns the first capture group of `pattern` in the latest mail that matches. */
   async waitForMail(email: string, pattern: RegExp): Promise<string> {
     let capture = '';
     await expect(async () => {
-      const query = new URLSearchParams({ to: email });
-      const mails = await this.request<Mail[]>('GET', `/dev/mailbox?${query}`);
+      const mails = await this.listMails(email);
       const mail = mails.findLast(({ text }) => pattern.test(text));
       capture = mail?.text.match(pattern)?.[1] ?? '';
       expect(capture, `a mail to ${email} that matches ${pattern}`).not.toBe(

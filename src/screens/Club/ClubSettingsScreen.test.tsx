@@ -47,7 +47,7 @@ it('shows an uploaded crest offline after a restart', async () => {
   );
 });
 
-it('removes the crest from the device with the crest', async () => {
+it('deletes the cached image when the crest is removed', async () => {
   const app = await openClubSettings();
   await addCrest(app);
   await press('Remove');

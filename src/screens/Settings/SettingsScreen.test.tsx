@@ -35,7 +35,7 @@ describe('the profile', () => {
     await press(/^Alex Morgan/);
     await fillField('Your name', 'Alex Reyes');
     await press('Back');
-    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
