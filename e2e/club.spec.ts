@@ -116,6 +116,32 @@ test('a removed member loses the club and is told', async ({
   await expect(editor.page.getByText('You’re not in a club')).toBeVisible();
 });
 
+test('a pending invite takes a new role, and the resent link grants it', async ({
+  device,
+  page,
+  server,
+  coach,
+}) => {
+  const email = createEmail();
+  const firstLink = await coach.invite(email, 'viewer');
+  await device.launchSignedIn(coach);
+  await device.openTab('Club');
+  await device.tapButton(/^Staff & sharing/);
+
+  await device.tapButton(new RegExp(`^${email}`));
+  await device.tapButton('Change role');
+  await page.getByLabel('Role', { exact: true }).selectOption('editor');
+  await device.tapButton('Save role');
+  await device.tapButton(new RegExp(`^${email}, Editor`));
+  await device.tapButton(/^Resend invite/);
+  await expect.poll(() => server.waitForInviteLink(email)).not.toBe(firstLink);
+
+  const token = (await server.waitForInviteLink(email)).split('/').at(-1);
+  expect(await server.request('GET', `/invites/${token}`)).toMatchObject({
+    role: 'editor',
+  });
+});
+
 test('a second club has its own library, and the switcher leads back', async ({
   device,
   page,

@@ -88,7 +88,7 @@ export class TestServer {
     return new Coach(account, admin.club);
   }
 
-  listMails(email: string): Promise<Mail[]> {
+  private listMails(email: string): Promise<Mail[]> {
     return this.request(
       'GET',
       `/dev/mailbox?${new URLSearchParams({ to: email })}`,

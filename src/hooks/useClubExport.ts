@@ -40,11 +40,10 @@ export function useClubExport(clubId: string) {
   /** A link lasts 15 minutes, so each download asks for a new one. */
   function downloadExport() {
     return run(async () => {
-      const { downloadUrl } = clubExport
-        ? await api.clubs.getExport(clubId, clubExport.id)
-        : {};
-      if (downloadUrl) {
-        await links.openUrl(downloadUrl);
+      const current =
+        clubExport && (await api.clubs.getExport(clubId, clubExport.id));
+      if (current?.downloadUrl) {
+        await links.openUrl(current.downloadUrl);
       }
     });
   }

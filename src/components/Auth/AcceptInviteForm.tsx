@@ -40,12 +40,13 @@ export function AcceptInviteForm({
 
   const submitForm = form.handleSubmit(profile =>
     run(async () => {
-      // A token works once, so a retry skips what the first attempt achieved.
-      if (!isMember) {
-        await acceptInvite(token);
-      }
+      // The name goes first, so that the staff never see a nameless member.
       if (isNewcomer) {
         await updateProfile(profile);
+      }
+      // A token works once, and an attempt whose response was lost has used it.
+      if (!isMember) {
+        await acceptInvite(token);
       }
       showFlash({ message: `Welcome to ${invite.clubName}` });
       onJoined();

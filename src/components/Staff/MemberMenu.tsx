@@ -13,23 +13,24 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useLeaveClub } from '../../hooks/useLeaveClub';
 import { useMemberships } from '../../hooks/useMemberships';
-import { useStaffActions } from '../../hooks/useStaffActions';
+import type { useStaffActions } from '../../hooks/useStaffActions';
 import { MenuSheet, type MenuItem } from '../ui';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 
 interface MemberMenuProps {
   /** The menu is open while it is defined. */
   membership: Membership | undefined;
+  actions: ReturnType<typeof useStaffActions>;
   onClose: () => void;
 }
 
 /** What the user can do with a member, an invite, or their own membership. */
-export function MemberMenu({ membership, onClose }: MemberMenuProps) {
+export function MemberMenu({ membership, actions, onClose }: MemberMenuProps) {
   const userId = useCurrentUser()?.id;
   const ownerId = useActiveClub()?.ownerId;
   const { isAdmin } = useClubAccess();
   const isOnlyAdmin = isSoleAdmin(useMemberships(), userId);
-  const actions = useStaffActions();
+
   const leaveClub = useLeaveClub();
   const guardEdit = useEditGuard();
   const [roleMembership, setRoleMembership] = useState<Membership>();

@@ -69,8 +69,10 @@ export function EnterCodeScreen({
       message={
         <>
           Enter the {CODE_LENGTH}-digit code that we sent to{' '}
-          <Text variant="bodyBold">{email}</Text>, or open the link in that mail
-          on this device. Both last 15 minutes.
+          <Text variant="bodyBold">{email}</Text>
+          {purpose === 'confirmEmail'
+            ? '. It lasts 15 minutes.'
+            : ', or open the link in that mail on this device. Both last 15 minutes.'}
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { OfflineBanner } from '../../components/Club/OfflineBanner';
 import { InviteStaffButton } from '../../components/Staff/InviteStaffButton';
 import { MemberMenu } from '../../components/Staff/MemberMenu';
@@ -25,6 +26,8 @@ import type { Membership } from '../../domain/documents/types';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMemberships } from '../../hooks/useMemberships';
+import { useStaffActions } from '../../hooks/useStaffActions';
+import { useTheme } from '../../theme';
 
 function RoleGuide() {
   return (
@@ -49,7 +52,9 @@ function RoleGuide() {
 export function StaffScreen() {
   const userId = useCurrentUser()?.id;
   const { isAdmin } = useClubAccess();
+  const { colors } = useTheme();
   const memberships = useMemberships();
+  const actions = useStaffActions();
   const [menuMembership, setMenuMembership] = useState<Membership>();
 
   function renderSection(title: string, rows: Membership[]) {
@@ -76,7 +81,14 @@ export function StaffScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Staff & sharing" />
+      <ScreenHeader
+        title="Staff & sharing"
+        actions={
+          actions.isPending && (
+            <ActivityIndicator aria-label="Saving" color={colors.text} />
+          )
+        }
+      />
       <ScrollContent isFullWidth>
         <OfflineBanner consequence="Changing the staff needs a connection." />
         <Columns
@@ -96,6 +108,7 @@ export function StaffScreen() {
       )}
       <MemberMenu
         membership={menuMembership}
+        actions={actions}
         onClose={() => setMenuMembership(undefined)}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PASSWORD, seedUser } from '../../../test/SeededClub';
 import { TestApp } from '../../../test/TestApp';
 import { fillField, pickOption, press } from '../../../test/userActions';
@@ -49,13 +49,24 @@ it('keeps the theme across a restart', async () => {
 
 it('confirms the address and keeps the password', async () => {
   const app = await openSettings(
-    new TestApp({ user: { isEmailConfirmed: false } }),
+    new TestApp({
+      user: { isEmailConfirmed: false, createdAt: '2020-01-01T00:00:00Z' },
+    }),
   );
   await press('Confirm');
   await enterMailedCode(app);
   await screen.findByText('Email confirmed');
   expect(screen.queryByText(/isn’t confirmed/)).toBeNull();
   expect(getPassword(app)).toBe(PASSWORD);
+});
+
+it('sends no second code while the one from sign-up is valid', async () => {
+  const app = await openSettings(
+    new TestApp({ user: { isEmailConfirmed: false } }),
+  );
+  await press('Confirm');
+  await screen.findByText('Check your inbox');
+  expect(app.server.database.mails).toEqual([]);
 });
 
 describe('the password', () => {
@@ -143,7 +154,7 @@ describe('deleting the account', () => {
     await press('Transfer admin of Riverside FC');
     await press(/^Priya Nair/);
     await screen.findByText('Transfer admin to Priya Nair?');
-    await press(/^Transfer admin$/);
+    fireEvent.press(screen.getByLabelText('Transfer admin'));
     await screen.findByText('Priya Nair now owns the club');
     await deleteAccount();
     expect(app.club.record.ownerId).toBe(editor.id);
