@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import moment from 'moment';
-import { AppState } from 'react-native';
 
 /** Fakes `Date` alone, at a local time such as "2027-01-12T09:00". Timers stay real. */
 export function setLocalTime(time: string): void {
@@ -51,14 +50,4 @@ export async function pickDateTime(label: string, time: string) {
       moment(time).toDate(),
     ),
   );
-}
-
-/** Tells the mounted listeners that the app has returned to the foreground. */
-export async function enterForeground() {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const listeners = calls.filter(
-    ([type], index) =>
-      type === 'change' && results[index]?.value.remove.mock.calls.length === 0,
-  );
-  await act(async () => listeners.forEach(([, notify]) => notify('active')));
 }

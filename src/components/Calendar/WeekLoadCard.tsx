@@ -44,7 +44,7 @@ export const WeekLoadCard = memo(function WeekLoadCard({
         Planned load{' '}
         {dates.includes(today) ? 'this week' : formatDateRange(dates, locale)}
       </Text>
-      <Column gap="sm">
+      <Column>
         {loads.map(load => (
           <View
             key={load.team.key}
@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   nameColumn: { width: NAME_WIDTH, justifyContent: 'flex-end' },
   nameLine: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
   name: { flexShrink: 1 },
-  axis: { flexDirection: 'row' },
+  axis: { flexDirection: 'row', marginTop: -spacing.xs },
   indent: { marginLeft: NAME_WIDTH },
   weekday: { flex: 1 },
 });

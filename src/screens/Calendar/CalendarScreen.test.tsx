@@ -4,7 +4,6 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {
-  enterForeground,
   getTimes,
   pressButton,
   pressByRole,
@@ -91,10 +90,11 @@ test('Today returns from another month', async () => {
 });
 
 test('the selection follows today across midnight', async () => {
-  await openCalendar(new TestApp());
+  const app = new TestApp();
+  await openCalendar(app);
 
   setLocalTime('2027-01-13T00:01');
-  await enterForeground();
+  await app.setAppState('active');
 
   expect(
     screen.getByRole('radio', { name: 'Wednesday 13 January, today' }),

@@ -1,7 +1,6 @@
 /** @jest-environment ./test/setup/TimeZoneEnvironment.js */
 import { screen } from '@testing-library/react-native';
 import {
-  enterForeground,
   getTimes,
   pressButton,
   pressByRole,
@@ -100,7 +99,7 @@ test('tomorrow’s event becomes today’s at midnight', async () => {
   expect(screen.getByText('Next up · Tomorrow 18:00')).toBeVisible();
 
   setLocalTime('2027-01-13T00:00');
-  await enterForeground();
+  await app.setAppState('active');
 
   expect(screen.getByText('Next up · 18:00')).toBeVisible();
   expect(screen.queryByText('Nothing planned today')).toBeNull();
@@ -113,7 +112,7 @@ test('the date and the times follow a change of time zone', async () => {
 
   setTimeZone('Pacific/Auckland');
   app.services.locale.settings.timeZone = 'Pacific/Auckland';
-  await enterForeground();
+  await app.setAppState('active');
 
   expect(screen.getByText('Next up · Tomorrow 07:00')).toBeVisible();
   expect(screen.getByText('Nothing planned today')).toBeVisible();
