@@ -54,7 +54,7 @@ export function EditorLayout({
         {hasActionRail && (
           <View style={styles.actionRail}>
             <IconButton label="Close" icon={X} onPress={navigation.goBack} />
-            {actions}
+            <View style={styles.railActions}>{actions}</View>
           </View>
         )}
         <View style={styles.flexible}>
@@ -78,10 +78,12 @@ export function EditorLayout({
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
   flexible: { flex: 1 },
-  actionRail: {
+  actionRail: { alignItems: 'center', gap: spacing.sm, padding: spacing.xs },
+  /** Reversed, which keeps Save away from Play. */
+  railActions: {
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: spacing.xs,
+    gap: spacing.sm,
   },
   oneBar: {
     flexDirection: 'row-reverse',
