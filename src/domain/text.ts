@@ -54,7 +54,7 @@ export function formatCount(
 }
 
 /** The capital letters that start the first two words of `name`. */
-export function getInitials(name: string): string {
+export function formatInitials(name: string): string {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words
     .map(word => Array.from(word)[0] ?? '')

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { isDeepEqual } from '../../domain/documents/content';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useDocument } from '../../hooks/useDocument';
 import { useResumableDrafts } from '../../hooks/useDraft';
-import { Banner } from '../ui';
+import { DraftBanner } from '../Sync/DraftBanner';
 
 /** Offers the newest exercise draft that the app was closed on. It renders nothing without one. */
 export function ResumeDraftBanner() {
@@ -15,19 +14,14 @@ export function ResumeDraftBanner() {
   if (!draft || !canEdit) {
     return null;
   }
-  const subject = draft.title ? `“${draft.title}”` : 'a new drawing';
   const routeName = isDeepEqual(draft.frames, savedExercise?.frames)
     ? 'ExerciseForm'
     : 'BoardEditor';
   return (
-    <Banner
-      tone="yellow"
-      icon={PencilLine}
-      message={`You have unsaved work on ${subject}.`}
-      action={{
-        label: 'Resume',
-        onPress: () => navigation.navigate(routeName, { exerciseId: draft.id }),
-      }}
+    <DraftBanner
+      title={draft.title}
+      untitledName="a new drawing"
+      onResume={() => navigation.navigate(routeName, { exerciseId: draft.id })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { getPlayingLine } from '../../domain/team/positions';
 import type { PlayerFields } from '../../domain/team/roster';
-import { getInitials } from '../../domain/text';
+import { formatInitials } from '../../domain/text';
 import { createThemedStyles, radii } from '../../theme';
 import { Text } from '../ui';
 
@@ -30,7 +30,7 @@ export function ShirtNumber({ player, isMuted }: ShirtNumberProps) {
         numberOfLines={1}
         maxFontSizeMultiplier={1}
       >
-        {player.number ?? getInitials(player.name)}
+        {player.number ?? formatInitials(player.name)}
       </Text>
     </View>
   );

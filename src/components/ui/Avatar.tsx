@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getInitials } from '../../domain/text';
+import { formatInitials } from '../../domain/text';
 import { radii, useTheme, type Tone } from '../../theme';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
         maxFontSizeMultiplier={1}
         style={{ color: text, fontSize: size * 0.38, lineHeight: size * 0.5 }}
       >
-        {getInitials(name)}
+        {formatInitials(name)}
       </Text>
     </View>
   );

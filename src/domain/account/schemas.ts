@@ -80,8 +80,7 @@ export const supportMessageSchema = object({
     .max(MAX_SUPPORT_MESSAGE_LENGTH, 'Use up to 5,000 characters.'),
 });
 
-export type Credentials = InferType<typeof credentialsSchema>;
-export type Profile = InferType<typeof profileSchema>;
+export type ProfileFormValues = InferType<typeof profileSchema>;
 
 /** Returns the code in typed or pasted text, such as "123 456" or a whole sentence of the mail. */
 export function extractCode(text: string): string {

@@ -6,7 +6,6 @@ export type User = Schemas['User'];
 export type Club = Schemas['Club'];
 export type Membership = Schemas['Membership'];
 export type Role = Schemas['Role'];
-export type SubscriptionStatus = Schemas['SubscriptionStatus'];
 export type Sport = Schemas['Sport'];
 
 export type Surface = Schemas['Surface'];

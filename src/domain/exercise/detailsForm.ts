@@ -4,9 +4,9 @@ import { parseListText } from '../listText';
 import { createTitleSchema } from '../titleSchema';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH, parseTags } from './tags';
 
-export const MAX_DESCRIPTION_LENGTH = 2000;
-export const MAX_OBJECTIVE_COUNT = 20;
-export const MAX_OBJECTIVE_LENGTH = 200;
+const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_OBJECTIVE_COUNT = 20;
+const MAX_OBJECTIVE_LENGTH = 200;
 export const MAX_PLAYER_COUNT = 99;
 
 interface ListLimits {

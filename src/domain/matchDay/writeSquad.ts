@@ -1,5 +1,5 @@
 import type { BoardItem } from '../documents/types';
-import { getInitials } from '../text';
+import { formatInitials } from '../text';
 import { getFormationLabel, isPositionToken } from './matchFormat';
 import {
   listMembers,
@@ -20,7 +20,7 @@ function getTokenLabel({ token, member }: Position, hasShirtNumbers: boolean) {
     return String(member.number);
   }
   return member && hasShirtNumbers
-    ? getInitials(member.name)
+    ? formatInitials(member.name)
     : getFormationLabel(token);
 }
 

@@ -2,8 +2,8 @@ import type { RouteProp } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CalendarToolbar } from '../../components/Calendar/CalendarToolbar';
-import { MonthView } from '../../components/Calendar/MonthView';
-import { WeekView } from '../../components/Calendar/WeekView';
+import { CalendarMonth } from '../../components/Calendar/CalendarMonth';
+import { CalendarWeek } from '../../components/Calendar/CalendarWeek';
 import {
   AddButton,
   Screen,
@@ -95,7 +95,7 @@ function ClubCalendar({ route }: CalendarScreenProps) {
       </TabHeader>
       <ScrollView key={view} contentContainerStyle={styles.content}>
         {view === 'month' ? (
-          <MonthView
+          <CalendarMonth
             {...viewProps}
             selectedDate={position.selectedDate}
             onSelectDate={position.selectDate}
@@ -105,7 +105,7 @@ function ClubCalendar({ route }: CalendarScreenProps) {
             }
           />
         ) : (
-          <WeekView {...viewProps} />
+          <CalendarWeek {...viewProps} />
         )}
       </ScrollView>
       {addEvent && (

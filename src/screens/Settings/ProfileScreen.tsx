@@ -12,7 +12,10 @@ import {
   Text,
   useDiscardGuard,
 } from '../../components/ui';
-import { profileSchema, type Profile } from '../../domain/account/schemas';
+import {
+  profileSchema,
+  type ProfileFormValues,
+} from '../../domain/account/schemas';
 import { SPORT_LABELS, SPORTS } from '../../domain/sports';
 import { useActiveSport } from '../../hooks/useActiveSport';
 import { useAuthActions } from '../../hooks/useAuthActions';
@@ -31,7 +34,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { updateProfile } = useAuthActions();
   const [, setActiveSport] = useActiveSport();
   const { run, isPending, error } = useRequest();
-  const { control, handleSubmit, formState } = useForm<Profile>({
+  const { control, handleSubmit, formState } = useForm<ProfileFormValues>({
     resolver: yupResolver(profileSchema),
     defaultValues: {
       displayName: user?.displayName,

@@ -24,7 +24,7 @@ interface MonthViewProps extends CalendarViewProps {
 }
 
 /** The month's grid, then the selected day's events and its week's load. */
-export function MonthView({
+export function CalendarMonth({
   schedule,
   today,
   pageIndex,

@@ -14,7 +14,7 @@ import { WeekAgenda } from './WeekAgenda';
 import { WeekColumns } from './WeekColumns';
 import { WeekLoadCard } from './WeekLoadCard';
 
-export function WeekView({
+export function CalendarWeek({
   pageIndex,
   onPageIndexChange,
   ...pageProps
