@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
-import type { Profile } from '../../domain/account/schemas';
+import type { ProfileFormValues } from '../../domain/account/schemas';
 import { FormTextField } from '../ui';
 import { SportCards } from './SportCards';
 
 /** A newcomer's name and sport, in the surrounding `FormProvider`. `children` go between them. */
 export function ProfileFields({ children }: { children?: ReactNode }) {
-  const { control } = useFormContext<Profile>();
+  const { control } = useFormContext<ProfileFormValues>();
   return (
     <>
       <FormTextField
