@@ -28,6 +28,9 @@ test('club', async ({ device, page, coach, capture }) => {
 
   await device.tapButton(/Club settings/);
   await capture('club-settings');
+  await device.tapButton(/^Export club data/);
+  await page.getByText('Download the export').waitFor();
+  await capture('club-export-ready', ['light']);
   await device.tapButton('Delete club');
   await capture('club-delete', ['light', 'dark', 'largeText']);
 });
@@ -56,6 +59,7 @@ test('staff', async ({ device, page, coach, capture }) => {
 
 test('viewer of an expired club', async ({ device, coach, capture }) => {
   const viewer = await seedStaff(coach);
+  await coach.request('PATCH', `/clubs/${coach.club.id}`, { name: LONG_NAME });
   await coach.expireTrial();
   await device.launchSignedIn(viewer);
   await device.openTab('Club');
