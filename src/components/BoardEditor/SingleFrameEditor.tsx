@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { getFrame } from '../../domain/board/editResult';
 import { prepareBoard } from '../../domain/board/frameEdits';
 import type { Tool } from '../../domain/boardInput/tools';
 import type { Frame, Sport, Surface } from '../../domain/documents/types';
-import { getFrame } from '../../domain/board/editResult';
 import { BoardWorkspace } from './BoardWorkspace';
 import { useBoardEditor } from './useBoardEditor';
 
@@ -45,12 +45,15 @@ export function SingleFrameEditor({
     () => prepareBoard({ sport, surface, frames: frame ? [frame] : [] }),
     [frame, sport, surface],
   );
-  const editor = useBoardEditor(board, editedBoard =>
-    onChange({
-      sport: editedBoard.sport,
-      surface: editedBoard.surface,
-      frame: getFrame(editedBoard, 0),
-    }),
+  const editor = useBoardEditor(
+    board,
+    editedBoard =>
+      onChange({
+        sport: editedBoard.sport,
+        surface: editedBoard.surface,
+        frame: getFrame(editedBoard, 0),
+      }),
+    tools && !tools.includes('playerA') ? 'move' : 'playerA',
   );
   return (
     <BoardWorkspace

@@ -35,11 +35,15 @@ interface Snapshot {
 export type BoardEditor = ReturnType<typeof useBoardEditor>;
 
 /** The tool, selection, current frame and undo history for a prepared `board` that the caller stores. */
-export function useBoardEditor(board: Board, onChange: (board: Board) => void) {
+export function useBoardEditor(
+  board: Board,
+  onChange: (board: Board) => void,
+  emptyBoardTool: Tool = 'playerA',
+) {
   const [history, setHistory] = useState(createHistory<Snapshot>);
   const [chosenFrameIndex, setChosenFrameIndex] = useState(0);
   const [tool, setTool] = useState<Tool>(
-    isBoardEmpty(board) ? 'playerA' : 'move',
+    isBoardEmpty(board) ? emptyBoardTool : 'move',
   );
   const [selectedItemId, selectItem] = useState<string>();
   const frameIndex = Math.min(chosenFrameIndex, board.frames.length - 1);

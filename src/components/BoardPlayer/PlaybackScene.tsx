@@ -27,8 +27,11 @@ interface PlayingTokenProps {
 }
 
 function PlayingToken({ item, track, viewport, timeMs }: PlayingTokenProps) {
+  // A token that never moves or fades does not subscribe to the playhead.
+  const isStill = track.moves.length === 0 && track.fades.length === 0;
+  const trackTimeMs = isStill ? undefined : timeMs;
   const style = useAnimatedStyle(() => {
-    const pose = sampleTrack(track, timeMs.get());
+    const pose = sampleTrack(track, trackTimeMs?.get() ?? 0);
     const { x, y } = projectPoint(viewport, pose);
     const offset = getCarriedBallOffset(viewport);
     return {

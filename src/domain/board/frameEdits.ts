@@ -6,7 +6,7 @@ import { inferKeyframes, resolveBoard } from './resolveBoard';
 
 export const MIN_FRAME_DURATION_MS = 200;
 export const MAX_FRAME_DURATION_MS = 5000;
-export const DEFAULT_FRAME_DURATION_MS = 1500;
+const DEFAULT_FRAME_DURATION_MS = 1500;
 export const MAX_FRAME_NOTE_LENGTH = 280;
 
 /** The time that each action of a chain, such as pass, pass, shot, gets by default. */

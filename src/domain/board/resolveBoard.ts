@@ -49,6 +49,9 @@ function resolveTokens(frame: Frame, previousPlan?: FramePlan): Frame {
 }
 
 function hasSameFields(first: BoardItem, second: BoardItem): boolean {
+  if (first === second) {
+    return true;
+  }
   const keys = Object.keys(first) as (keyof BoardItem)[];
   return (
     keys.length === Object.keys(second).length &&
@@ -60,9 +63,7 @@ function hasSameFields(first: BoardItem, second: BoardItem): boolean {
 function reuseUnchanged(original: Frame, resolved: Frame): Frame {
   const items = resolved.items.map((item, index) => {
     const originalItem = original.items[index];
-    return originalItem &&
-      originalItem !== item &&
-      hasSameFields(originalItem, item)
+    return originalItem && hasSameFields(originalItem, item)
       ? originalItem
       : item;
   });
@@ -82,18 +83,15 @@ export function resolveBoard(board: Board): Board {
     const nextFrame = board.frames[index + 1];
     const frame = resolveTokens(storedFrame, previousPlan);
     const plan = planTransition(frame, nextFrame);
-    const lines = frame.items.filter(isLine);
-    const hasHeldLines =
-      listPlayedLines(frame, nextFrame).length < lines.length;
-    const attachedLines = (hasHeldLines ? planFrame(frame) : plan).lines;
+    // A line that plays from a later frame is not in `plan`, but is attached all the same.
+    const hasHeldLines = frame.items.some(
+      item => isLine(item) && findItem(nextFrame, item.id),
+    );
+    const { lines: attachedLines } = hasHeldLines ? planFrame(frame) : plan;
+    const linesById = new Map(attachedLines.map(line => [line.id, line]));
     previousPlan = plan;
     return reuseUnchanged(storedFrame, {
-      ...mapItems(
-        frame,
-        item =>
-          (isLine(item) && attachedLines.find(line => line.id === item.id)) ||
-          item,
-      ),
+      ...mapItems(frame, item => linesById.get(item.id) ?? item),
       index,
     });
   });
