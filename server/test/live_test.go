@@ -46,6 +46,19 @@ func TestAnOpenSocketHearsOfAClubJoinedLater(t *testing.T) {
 	assert.Equal(t, club.ClubID, socket.ReadClubID())
 }
 
+func TestAMembersNewNameAndAccountDeletionAreAnnouncedToTheStaff(t *testing.T) {
+	server := startServer(t)
+	club := server.CreateClub()
+	member := club.AddMember("viewer")
+	socket := server.Subscribe(club.Admin)
+
+	member.Call("PATCH", "/account", Object{"displayName": "Ada"})
+	assert.Equal(t, club.ClubID, socket.ReadClubID())
+
+	member.Call("DELETE", "/account", nil)
+	assert.Equal(t, club.ClubID, socket.ReadClubID())
+}
+
 func TestARevokedMemberHearsOfTheRevocationAndNothingMore(t *testing.T) {
 	server := startServer(t)
 	former, own := server.CreateClub(), server.CreateClub()

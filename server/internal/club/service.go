@@ -51,6 +51,28 @@ func (s *Service) ChangeAsAdmin(ctx context.Context, userID, clubID uuid.UUID, c
 	})
 }
 
+// ChangeMember runs a change to userID's account that shows on staff lists, then
+// notifies the staff of each club that the user was in.
+func (s *Service) ChangeMember(ctx context.Context, userID uuid.UUID, change func() error) error {
+	staff, err := ListStaffForUser(s.db.WithContext(ctx), userID)
+	if err != nil {
+		return err
+	}
+	if err := change(); err != nil {
+		return err
+	}
+	memberIDsByClubID := map[uuid.UUID][]uuid.UUID{}
+	for _, membership := range staff {
+		if membership.UserID != nil {
+			memberIDsByClubID[membership.ClubID] = append(memberIDsByClubID[membership.ClubID], *membership.UserID)
+		}
+	}
+	for clubID, memberIDs := range memberIDsByClubID {
+		s.notifier.NotifyClubChanged(clubID, memberIDs)
+	}
+	return nil
+}
+
 // changeClub runs change under the club's lock. It notifies those who were
 // members before it, so that a removed member's devices drop the club at once.
 func (s *Service) changeClub(ctx context.Context, clubID uuid.UUID, change func(*gorm.DB, *Club) error) (Club, error) {

@@ -20,15 +20,19 @@ func (s *server) UpdateAccount(c *gin.Context) {
 	if !s.bindBody(c, &body) {
 		return
 	}
-	user, err := s.Auth.UpdateProfile(c.Request.Context(), getPrincipal(c).UserID, auth.ProfileUpdate{
-		DisplayName:  body.DisplayName,
-		DefaultSport: (*string)(body.DefaultSport),
+	ctx, userID := c.Request.Context(), getPrincipal(c).UserID
+	var user auth.User
+	err := s.Clubs.ChangeMember(ctx, userID, func() (err error) {
+		user, err = s.Auth.UpdateProfile(ctx, userID, auth.ProfileUpdate{DisplayName: body.DisplayName, DefaultSport: (*string)(body.DefaultSport)})
+		return err
 	})
 	respond(c, user, err, toUser)
 }
 
 func (s *server) DeleteAccount(c *gin.Context) {
-	respondWithoutBody(c, http.StatusNoContent, s.Auth.DeleteAccount(c.Request.Context(), getPrincipal(c).UserID, club.LeaveAll))
+	ctx, userID := c.Request.Context(), getPrincipal(c).UserID
+	err := s.Clubs.ChangeMember(ctx, userID, func() error { return s.Auth.DeleteAccount(ctx, userID, club.LeaveAll) })
+	respondWithoutBody(c, http.StatusNoContent, err)
 }
 
 func (s *server) ChangePassword(c *gin.Context) {
