@@ -9,6 +9,7 @@ import {
 } from '../../dev/scripts/processes';
 
 const BUILD_TIMEOUT_MS = 900_000;
+const MAX_BYTECODE_MEGABYTES = 5.5;
 const OUTPUT_DIRECTORY = join(CACHE_DIRECTORY, 'phone-build');
 const HERMESC_PATH = join(
   dirname(require.resolve('hermes-compiler/package.json')),
@@ -17,6 +18,7 @@ const HERMESC_PATH = join(
   'hermesc',
 );
 
+// The flags of both commands are those of React Native's Gradle and Xcode release builds.
 async function buildBundle(platform, entryFile, name) {
   const bundlePath = join(OUTPUT_DIRECTORY, `${name}.js`);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -42,66 +44,73 @@ async function buildBundle(platform, entryFile, name) {
   return { bundlePath, sourcePaths };
 }
 
+async function compileBytecode(bundlePath) {
+  const bytecodePath = `${bundlePath}.hbc`;
+  await runCommand({
+    executable: HERMESC_PATH,
+    args: [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-output-source-map',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
+  });
+  return statSync(bytecodePath).size / 1e6;
+}
+
+async function buildRelease(platform) {
+  const bundle = await buildBundle(platform, 'index.js', platform);
+  return { ...bundle, megabytes: await compileBytecode(bundle.bundlePath) };
+}
+
+const bundles = {};
+
+// Metro caches each platform apart, so only the debug entry point gains from waiting.
+beforeAll(async () => {
+  async function buildAndroid() {
+    bundles.android = await buildRelease('android');
+    bundles.debug = await buildBundle('android', 'dev/phone/index.js', 'debug');
+  }
+  [bundles.ios] = await Promise.all([buildRelease('ios'), buildAndroid()]);
+}, BUILD_TIMEOUT_MS);
+
 describe.each(['ios', 'android'])('the %s release bundle', platform => {
-  let bundle;
+  test(`compiles to under ${MAX_BYTECODE_MEGABYTES} MB of Hermes bytecode`, () => {
+    const { megabytes } = bundles[platform];
 
-  beforeAll(async () => {
-    bundle = await buildBundle(platform, 'index.js', platform);
-  }, BUILD_TIMEOUT_MS);
-
-  test(
-    'compiles to Hermes bytecode',
-    async () => {
-      const bytecodePath = `${bundle.bundlePath}.hbc`;
-      await runCommand({
-        executable: HERMESC_PATH,
-        args: [
-          '-O',
-          '-w',
-          '-emit-binary',
-          '-output-source-map',
-          '-out',
-          bytecodePath,
-          bundle.bundlePath,
-        ],
-      });
-
-      const megabytes = statSync(bytecodePath).size / 1e6;
-      process.stdout.write(
-        `${platform} bytecode: ${megabytes.toFixed(2)} MB\n`,
-      );
-      expect(megabytes).toBeGreaterThan(1);
-    },
-    BUILD_TIMEOUT_MS,
-  );
+    process.stdout.write(`${platform} bytecode: ${megabytes.toFixed(2)} MB\n`);
+    expect(megabytes).toBeLessThan(MAX_BYTECODE_MEGABYTES);
+  });
 
   test('holds no test login', () => {
-    const source = readFileSync(bundle.bundlePath, 'utf8');
+    const source = readFileSync(bundles[platform].bundlePath, 'utf8');
 
     expect(source.includes(ADMIN_LOGIN.password)).toBe(false);
   });
 
   test('holds the app, and no development, test or browser module', () => {
+    const { sourcePaths } = bundles[platform];
     const toolingPattern =
       /^(dev|e2e|test)\/|\.test\.tsx?$|node_modules\/(react-dom|react-native-web)\//;
 
-    expect(bundle.sourcePaths).toContain('src/App.tsx');
+    expect(sourcePaths).toContain('src/App.tsx');
+    expect(sourcePaths.filter(path => toolingPattern.test(path))).toEqual([]);
+  });
+
+  test('holds one copy of react-hook-form', () => {
+    const { sourcePaths } = bundles[platform];
+
     expect(
-      bundle.sourcePaths.filter(path => toolingPattern.test(path)),
-    ).toEqual([]);
+      sourcePaths.filter(path => path.includes('/react-hook-form/')),
+    ).toHaveLength(1);
   });
 });
 
-test(
-  'the debug entry point bundles with the fake billing',
-  async () => {
-    const { sourcePaths } = await buildBundle(
-      'android',
-      'dev/phone/index.js',
-      'debug',
-    );
-
-    expect(sourcePaths).toContain('dev/standIns/createFakeBilling.ts');
-  },
-  BUILD_TIMEOUT_MS,
-);
+test('the debug entry point bundles with the fake billing', () => {
+  expect(bundles.debug.sourcePaths).toContain(
+    'dev/standIns/createFakeBilling.ts',
+  );
+});

@@ -18,12 +18,17 @@ function hasNativeCode(packageName, platform) {
   );
 }
 
+let config;
+
+beforeAll(async () => {
+  config = JSON.parse(
+    await runCommand(createPackageCommand('react-native', ['config'])),
+  );
+});
+
 test.each(['ios', 'android'])(
   'every dependency with %s code is autolinked',
-  async platform => {
-    const config = JSON.parse(
-      await runCommand(createPackageCommand('react-native', ['config'])),
-    );
+  platform => {
     const nativePackages = Object.keys(dependencies).filter(name =>
       hasNativeCode(name, platform),
     );
@@ -59,6 +64,18 @@ test('Info.plist lists exactly the bundled fonts', () => {
   expect(listedFonts).toEqual(
     readdirSync(join(PROJECT_DIRECTORY, 'src/assets/fonts')),
   );
+});
+
+test('the Xcode target compiles every Swift file', () => {
+  const project = readProjectFile('ios/Chalkline.xcodeproj/project.pbxproj');
+  const swiftFiles = readdirSync(
+    join(PROJECT_DIRECTORY, 'ios/Chalkline'),
+  ).filter(name => name.endsWith('.swift'));
+
+  expect(swiftFiles).toContain('SceneDelegate.swift');
+  expect(
+    swiftFiles.filter(name => !project.includes(`/* ${name} in Sources */,`)),
+  ).toEqual([]);
 });
 
 test('an iOS release build stops at a server address that is not https', async () => {
