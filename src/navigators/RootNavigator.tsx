@@ -15,6 +15,12 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { clubScreens } from './clubScreens';
 import { Stack } from './Stack';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which competes with dragging a player or the playhead.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const status = useAuthStatus();
   const userId = useCurrentUser()?.id;
@@ -29,7 +35,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* A change of user closes every screen. */}
         <Stack.Group navigationKey={userId ?? 'signedOut'}>
           {status === 'signedOut' ? (

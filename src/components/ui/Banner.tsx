@@ -10,6 +10,7 @@ import {
 import type { IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -27,6 +28,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { background, text } = useTheme().tones[tone];
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}

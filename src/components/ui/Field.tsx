@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing, typography } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -27,11 +28,7 @@ export function Field({
         {labelAccessory}
       </View>
       {children}
-      {!!error && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
       {!!hint && !error && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -11,6 +11,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_SHEET_WIDTH = 640;
+
+/**
+ * The library reports a close before its native modal is gone, and has no event for that.
+ * Until then iOS refuses another modal, and dismisses a share sheet in the modal's place.
+ */
+const IOS_DISMISSAL_DELAY_MS = 100;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -61,7 +67,11 @@ export function Sheet({
 
   function handleClose() {
     isPresentedRef.current = false;
-    onCloseRef.current();
+    if (Platform.OS === 'ios') {
+      setTimeout(() => onCloseRef.current(), IOS_DISMISSAL_DELAY_MS);
+    } else {
+      onCloseRef.current();
+    }
   }
 
   return (

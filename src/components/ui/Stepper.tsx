@@ -10,6 +10,7 @@ import {
   radii,
   spacing,
 } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { useFieldStyles } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -110,14 +111,10 @@ export function Stepper({
         </View>
       )}
       {isInvalid && (
-        <Text
-          role="alert"
-          variant="caption"
-          color="danger"
+        <ErrorText
+          message={`Enter a whole number from ${min} to ${max}. Still using ${formatValue(value)}.`}
           style={styles.label}
-        >
-          {`Enter a whole number from ${min} to ${max}. Still using ${formatValue(value)}.`}
-        </Text>
+        />
       )}
     </View>
   );

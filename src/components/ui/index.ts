@@ -12,6 +12,7 @@ export * from './Columns';
 export * from './ConfirmProvider';
 export * from './DateTimeField';
 export * from './EmptyState';
+export * from './ErrorText';
 export * from './Field';
 export * from './FlashHost';
 export * from './FormTextField';

@@ -1,0 +1,23 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { Sheet } from './Sheet';
+
+const testOnIos = Platform.OS === 'ios' ? test : test.skip;
+
+testOnIos(
+  'onClose runs after the modal is unmounted, so that it can present another',
+  async () => {
+    const titlesAtClose = [];
+    const onClose = () => titlesAtClose.push(screen.queryByText('Share'));
+    render(<Sheet isOpen title="Share" onClose={onClose} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    await waitFor(() => expect(titlesAtClose).toEqual([null]));
+  },
+);
