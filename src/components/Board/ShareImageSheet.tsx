@@ -6,7 +6,7 @@ import type { Drawing } from '../../domain/shapes/types';
 import type { Size } from '../../domain/surfaces/viewport';
 import { useServices } from '../../hooks/useServices';
 import { radii, spacing } from '../../theme';
-import { Button, Sheet, Text } from '../ui';
+import { Button, ErrorText, Sheet } from '../ui';
 import { ShapeCanvas } from './ShapeCanvas';
 
 const IMAGE_WIDTH_PIXELS = 1080;
@@ -96,9 +96,10 @@ export function ShareImageSheet({
       footer={
         <>
           {status === 'failed' && (
-            <Text role="alert" color="danger" align="center">
-              The image could not be shared. Try again.
-            </Text>
+            <ErrorText
+              message="The image could not be shared. Try again."
+              align="center"
+            />
           )}
           <Button
             label="Share image"

@@ -12,7 +12,7 @@ import {
 } from '../../domain/calendar/eventForm';
 import { toDateKey } from '../../domain/time';
 import { spacing } from '../../theme';
-import { Column, DateTimeField, Text } from '../ui';
+import { Column, DateTimeField, ErrorText } from '../ui';
 
 /** Changing the start carries the end along. The end is set as chosen, and checked. */
 export function EventTimeFields({
@@ -65,11 +65,7 @@ export function EventTimeFields({
             setEnd(combineDateAndTime(toDateKey(end), time))
           }
         />
-        {errors.end && (
-          <Text role="alert" variant="caption" color="danger">
-            {errors.end.message}
-          </Text>
-        )}
+        {errors.end?.message && <ErrorText message={errors.end.message} />}
       </Column>
     </Column>
   );

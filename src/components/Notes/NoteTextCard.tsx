@@ -4,7 +4,7 @@ import type { Note } from '../../domain/documents/types';
 import { MAX_NOTE_BODY_LENGTH } from '../../domain/notes/notes';
 import { MAX_TITLE_LENGTH } from '../../domain/text';
 import { spacing, useTheme } from '../../theme';
-import { Card, PlainTextInput, Text } from '../ui';
+import { Card, ErrorText, PlainTextInput } from '../ui';
 
 const MAX_LENGTHS = { title: MAX_TITLE_LENGTH, body: MAX_NOTE_BODY_LENGTH };
 const FIELD_NAMES = { title: 'A title', body: 'A note' };
@@ -65,11 +65,7 @@ export function NoteTextCard({
         isReadOnly={isReadOnly}
         style={[styles.body, !note.checklist?.length && styles.tallBody]}
       />
-      {error && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error && <ErrorText message={error} />}
     </Card>
   );
 }

@@ -56,6 +56,8 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
       onPress={() => isFull && onUnlock()}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => onUnlock()}
+      // On iOS a double tap arrives here, and not as the activate action.
+      onAccessibilityTap={() => onUnlock()}
       style={styles.button}
     >
       <Animated.View style={[styles.fill, fillStyle]} />

@@ -6,7 +6,7 @@ import {
   typography,
   useTheme,
 } from '../../theme';
-import { Text } from '../ui';
+import { ErrorText, Text } from '../ui';
 
 const PLACEHOLDER = 'Session title';
 const MAX_FONT_SCALE = 1.5;
@@ -51,11 +51,7 @@ export function TitleInput({ value, error, onChangeText }: TitleInputProps) {
           style={[styles.text, StyleSheet.absoluteFill]}
         />
       </View>
-      {!!error && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
     </View>
   );
 }

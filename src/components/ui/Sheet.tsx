@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -49,6 +49,7 @@ export function Sheet({
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const [isLandscape, setIsLandscape] = useState(false);
   const isPresentedRef = useRef(false);
   const onCloseRef = useRef(onClose);
 
@@ -86,8 +87,16 @@ export function Sheet({
       backdropProps={{ 'aria-hidden': true }}
       indicatorStyle={styles.indicator}
       containerStyle={isTall ? styles.tallSheet : styles.sheet}
+      ExtraOverlayComponent={
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setIsLandscape(layout.width > layout.height)
+          }
+          style={styles.rotationSensor}
+        />
+      }
     >
-      <View style={styles.header}>
+      <View style={[styles.header, isLandscape && styles.landscapeHeader]}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -137,6 +146,9 @@ const useStyles = createThemedStyles(({ colors }) => {
       paddingRight: spacing.xs,
       paddingBottom: spacing.xs,
     },
+    // The library repositions the sheet only when its size changes, so a rotation must change it.
+    landscapeHeader: { paddingTop: 1 },
+    rotationSensor: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     title: { flex: 1 },
     content: {
       gap: spacing.lg,

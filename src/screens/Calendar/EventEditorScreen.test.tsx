@@ -42,7 +42,7 @@ async function chooseSession(role, name) {
   await pressButton(/^Session,/);
   await pressByRole(role, name);
   await waitFor(() =>
-    expect(screen.queryByText('Choose or create')).toBeNull(),
+    expect(screen.queryByText('Choose or create')).not.toBeOnTheScreen(),
   );
 }
 
