@@ -1,4 +1,5 @@
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { dirname, join, relative } from 'node:path';
 import { ADMIN_LOGIN } from '../../dev/demo/testLogins';
 import {
@@ -11,8 +12,10 @@ import {
 const BUILD_TIMEOUT_MS = 900_000;
 const MAX_BYTECODE_MEGABYTES = 5.5;
 const OUTPUT_DIRECTORY = join(CACHE_DIRECTORY, 'phone-build');
+// React Native pins the compiler to its own Hermes runtime.
+const reactNativeRequire = createRequire(require.resolve('react-native'));
 const HERMESC_PATH = join(
-  dirname(require.resolve('hermes-compiler/package.json')),
+  dirname(reactNativeRequire.resolve('hermes-compiler/package.json')),
   'hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
