@@ -76,6 +76,7 @@ export const EditableToken = memo(function EditableToken({
       aria-label={describeItem(viewport.geometry.kind, item)}
       aria-selected={isSelected}
       accessibilityActions={TOKEN_ACTIONS}
+      onAccessibilityTap={() => onAction(item, 'activate')}
       onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
         onAction(item, nativeEvent.actionName)
       }

@@ -137,6 +137,7 @@ export function EditingScene({
               role="button"
               aria-label={`${describeItem(kind, item)} on the board`}
               accessibilityActions={LINE_ACTIONS}
+              onAccessibilityTap={() => performAction(item, 'activate')}
               onAccessibilityAction={event =>
                 performAction(item, event.nativeEvent.actionName)
               }

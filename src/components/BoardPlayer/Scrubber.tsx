@@ -54,7 +54,7 @@ export function Scrubber({ playback }: { playback: Playback }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={1}
         aria-valuemax={frameTimesMs.length}

@@ -31,7 +31,7 @@ it('plays for a viewer', async () => {
 
 it('shows the note of the frame that it steps to', async () => {
   await openPresentation();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   expect(await screen.findByText('Turn and face')).toBeOnTheScreen();
