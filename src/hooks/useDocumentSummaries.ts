@@ -104,6 +104,18 @@ export function useDeletedSummaries(): DocumentSummary[] {
   return useSummariesOfAllTypes(listDeletedSummaries);
 }
 
+/** The id of a conflict copy of the document `id` that has not been reviewed. */
+export function useConflictCopyId(
+  type: DocumentType,
+  id: string,
+): string | undefined {
+  const summaries = useDocumentSummaries(type);
+  return useMemo(
+    () => summaries.find(summary => summary.conflictSourceId === id)?.id,
+    [summaries, id],
+  );
+}
+
 export function useConflictCopies(): DocumentSummary[] {
   return useSummariesOfAllTypes(listConflictCopies);
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  getEventTitle,
   getLinkedPlan,
   type Plan,
   type PlanType,
@@ -17,6 +18,11 @@ export function useEventPlan(event: CalendarEvent | undefined) {
   const reference = event && getLinkedPlan(event);
   const plan = useDocument(reference?.documentType ?? 'session', reference?.id);
   return { plan, isDeleted: reference !== undefined && plan === undefined };
+}
+
+export function useEventTitle(event: CalendarEvent | undefined): string {
+  const { plan } = useEventPlan(event);
+  return event ? getEventTitle(event, plan) : '';
 }
 
 /** Returns the route that shows the plan `planId` of `event`, or starts one when it is undefined. */

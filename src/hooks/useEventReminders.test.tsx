@@ -49,6 +49,15 @@ test('a reminder names the event, its time and its place', async () => {
   ]);
 });
 
+test('the reminder of an event with no title names its plan', async () => {
+  const session = app.club.createDocument('session', { title: 'Pressing' });
+  addEvent('2027-01-14T18:00', { title: 'Training', sessionId: session.id });
+
+  await app.launch();
+
+  expect(listReminders()).toMatchObject([{ title: 'Pressing' }]);
+});
+
 test('permission is not asked while there is nothing to remind of', async () => {
   addEvent('2027-01-05T18:00');
 

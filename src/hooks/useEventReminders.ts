@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { EVENT_TYPE_LABELS } from '../domain/calendar/eventTypes';
+import { getEventTitle, getLinkedPlan, type Plan } from '../domain/calendar/planLinks';
 import { listReminders, type Reminder } from '../domain/calendar/reminders';
 import type { DateFormatter } from '../domain/dateFormatter';
 import { showFlash } from '../services/flashMessage';
 import { MAX_PENDING_COUNTS } from '../services/notifications/selectSchedulable';
 import type { ScheduledNotification } from '../services/notifications/types';
 import { useAuthStatus } from './useAuthStatus';
+import { useDocuments } from './useDocument';
 import { useLocale } from './useLocale';
 import { usePreference } from './usePreference';
 import { useServices } from './useServices';
@@ -16,6 +18,7 @@ import { useUpcomingSchedule } from './useUpcomingSchedule';
 
 function toNotification(
   { event, triggerAt }: Reminder,
+  plan: Plan | undefined,
   { formatDate, formatTime }: DateFormatter,
 ): ScheduledNotification {
   const start = new Date(event.start);
@@ -26,7 +29,7 @@ function toNotification(
   ];
   return {
     id: event.id,
-    title: event.title,
+    title: getEventTitle(event, plan),
     body: details.filter(Boolean).join(' · '),
     triggerAt,
     data: { eventId: event.id },
@@ -46,15 +49,21 @@ function useDueNotifications(): ScheduledNotification[] {
   const schedule = useUpcomingSchedule('allClubs');
   const nowMs = useCurrentMinute();
   const locale = useLocale();
-  return useMemo(() => {
+  const reminders = useMemo(() => {
     if (isSignedOut || leadMinutes === null) {
       return [];
     }
     const maxCount = MAX_PENDING_COUNTS.eventReminders;
-    return listReminders(schedule, leadMinutes, nowMs, maxCount).map(reminder =>
-      toNotification(reminder, locale),
-    );
-  }, [isSignedOut, leadMinutes, schedule, nowMs, locale]);
+    return listReminders(schedule, leadMinutes, nowMs, maxCount);
+  }, [isSignedOut, leadMinutes, schedule, nowMs]);
+  const planIds = reminders.map(({ event }) => getLinkedPlan(event)?.id);
+  const sessions = useDocuments('session', planIds);
+  const matchDays = useDocuments('matchSetup', planIds);
+  return reminders.map(reminder => {
+    const planId = getLinkedPlan(reminder.event)?.id ?? '';
+    const plan = sessions.get(planId) ?? matchDays.get(planId);
+    return toNotification(reminder, plan, locale);
+  });
 }
 
 function useReminderScheduling() {

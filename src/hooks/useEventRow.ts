@@ -1,5 +1,6 @@
 import { formatDayTimes } from '../domain/calendar/eventText';
 import { EVENT_TYPE_LABELS } from '../domain/calendar/eventTypes';
+import { getEventTitle } from '../domain/calendar/planLinks';
 import type { DayEvent } from '../domain/calendar/schedule';
 import { useEventPlan, useOpenEvent } from './useEventPlan';
 import { useEventTeamName } from './useEventTeam';
@@ -9,6 +10,7 @@ import { useLocale } from './useLocale';
 export function useEventRow(dayEvent: DayEvent) {
   const { event } = dayEvent;
   const { plan, isDeleted } = useEventPlan(event);
+  const title = getEventTitle(event, plan);
   const teamName = useEventTeamName(event, plan);
   const times = formatDayTimes(dayEvent, useLocale());
   const openEvent = useOpenEvent();
@@ -16,7 +18,7 @@ export function useEventRow(dayEvent: DayEvent) {
     event.type === 'training' ? 'Session deleted' : 'Match day deleted';
   const planWarning = isDeleted ? deletedText : undefined;
   const label = [
-    event.title,
+    title,
     EVENT_TYPE_LABELS[event.type],
     times.timeText,
     teamName,
@@ -26,6 +28,7 @@ export function useEventRow(dayEvent: DayEvent) {
   ];
   return {
     ...times,
+    title,
     teamName,
     planWarning,
     label: label.filter(Boolean).join(', '),

@@ -38,3 +38,11 @@ export function useTeamFilter(): TeamFilter {
     [teams, myTeamIds],
   );
 }
+
+/** The team of a new event or plan: the only one in "My teams", or the club's only one. */
+export function useDefaultTeam(): Team | undefined {
+  const teams = useTeams();
+  const { myTeams } = useTeamFilter();
+  const candidates = myTeams.length > 0 ? myTeams : teams;
+  return candidates.length === 1 ? candidates[0] : undefined;
+}

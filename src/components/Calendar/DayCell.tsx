@@ -4,6 +4,7 @@ import { EVENT_TYPE_LABELS } from '../../domain/calendar/eventTypes';
 import type { CalendarDay } from '../../domain/calendar/schedule';
 import type { CalendarEvent } from '../../domain/documents/types';
 import type { DateKey } from '../../domain/time';
+import { useEventTitle } from '../../hooks/useEventPlan';
 import { useLocale } from '../../hooks/useLocale';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { Text, Touchable } from '../ui';
@@ -84,6 +85,7 @@ function EventTitle({ event }: { event: CalendarEvent }) {
   const styles = useStyles();
   const { background, text } = useTheme().tones[EVENT_TYPE_TONES[event.type]];
   const Glyph = EVENT_TYPE_ICONS[event.type];
+  const title = useEventTitle(event);
   return (
     <View style={[styles.titlePill, { backgroundColor: background }]}>
       <Glyph size={11} color={text} />
@@ -92,7 +94,7 @@ function EventTitle({ event }: { event: CalendarEvent }) {
         {...smallTextProps}
         style={[styles.title, { color: text }]}
       >
-        {event.title}
+        {title}
       </Text>
     </View>
   );

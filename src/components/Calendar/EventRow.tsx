@@ -41,8 +41,9 @@ function EventRow({
   const { event } = dayEvent;
   const row = useEventRow(dayEvent);
   const details = [row.teamName, event.location].filter(Boolean);
-  if (!isCompact || details.length === 0) {
-    details.unshift(EVENT_TYPE_LABELS[event.type]);
+  const typeLabel = EVENT_TYPE_LABELS[event.type];
+  if (details.length === 0 || (!isCompact && row.title !== typeLabel)) {
+    details.unshift(typeLabel);
   }
   const timeWidth = (uses24HourClock ? 42 : 68) * fontScale;
   return (
@@ -59,7 +60,7 @@ function EventRow({
       <View style={styles.texts}>
         {hasLargeText && <Text variant="captionBold">{row.timeText}</Text>}
         <Text variant="subheading" numberOfLines={2}>
-          {event.title}
+          {row.title}
         </Text>
         <Row gap="xs">
           <Icon

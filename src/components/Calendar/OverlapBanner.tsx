@@ -8,6 +8,7 @@ import {
 } from '../../domain/calendar/schedule';
 import { formatCount } from '../../domain/text';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
+import { useEventTitle } from '../../hooks/useEventPlan';
 import { Banner } from '../ui';
 
 interface OverlapBannerProps {
@@ -25,10 +26,11 @@ export function OverlapBanner({ control, eventId }: OverlapBannerProps) {
     start.getTime(),
     end.getTime(),
   ).filter(entry => entry.event.id !== eventId);
+  const title = useEventTitle(first?.event);
   if (!first || end <= start) {
     return null;
   }
-  const { title, location } = first.event;
+  const { location } = first.event;
   const locationText = location ? ` (${location})` : '';
   const othersText =
     others.length > 0

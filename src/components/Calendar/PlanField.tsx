@@ -45,7 +45,7 @@ function describeChoice(
 }
 
 export function PlanField({
-  form: { control, getValues, setValue },
+  form: { control, setValue },
   planType,
   plan,
 }: PlanFieldProps) {
@@ -59,10 +59,6 @@ export function PlanField({
 
   function applyChoice(newChoice: PlanChoice) {
     setValue('plan', newChoice, { shouldDirty: true });
-    // A title that came from the former plan gives way to the new plan's.
-    if (plan && getValues('title') === getPlanTitle(plan)) {
-      setValue('title', '');
-    }
     const newPlan =
       'planId' in newChoice && getDocument(planType, newChoice.planId);
     if (newPlan && !team && !teamId) {

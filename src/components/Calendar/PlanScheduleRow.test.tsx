@@ -64,3 +64,18 @@ test('an event on another day can be moved to the date of its session', async ()
     getTimes('2027-01-14T18:00'),
   ]);
 });
+
+test('a session is linked to the training that is already on its date', async () => {
+  const app = new TestApp();
+  const session = app.club.createDocument('session', { date: '2027-01-14' });
+  const event = app.club.createDocument('event', getTimes('2027-01-14T18:00'));
+  await app.launch();
+  await app.navigate('SessionBuilder', { sessionId: session.id });
+
+  await pressButton(/^Link to/);
+  await app.settle();
+
+  expect(app.club.listDocuments('event')).toMatchObject([
+    { id: event.id, sessionId: session.id },
+  ]);
+});

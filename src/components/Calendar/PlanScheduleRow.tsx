@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useMemo } from 'react';
 import {
   moveRangeToDate,
@@ -20,21 +19,21 @@ import { useClubAccess } from '../../hooks/useClubAccess';
 import { useDocument } from '../../hooks/useDocument';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
-import { useEditGuard } from '../../hooks/useEditGuard';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import { Banner, Column, ListCard, ListRow } from '../ui';
+import { AddToCalendar } from './AddToCalendar';
 
 interface PlanScheduleRowProps {
   /** The plan on screen, which may be an unsaved draft. */
-  plan: Pick<Plan, 'id' | 'documentType' | 'date'>;
+  plan: Plan;
   /** The event that the plan was opened from. */
   eventId?: string;
   /**
    * Saves the plan before it is added to the calendar, and returns whether it did.
    * Without it, a plan that has never been saved cannot be added.
    */
-  onSave?: () => boolean | Promise<boolean>;
+  onSave?: () => boolean;
 }
 
 /** A card on a plan's screen: its event's time and place, or "Add to calendar". */
@@ -86,37 +85,6 @@ export function PlanScheduleRow({
         <DateMismatchBanner plan={plan} event={event} />
       )}
     </Column>
-  );
-}
-
-function AddToCalendar({ plan, onSave }: PlanScheduleRowProps) {
-  const navigation = useNavigation();
-  const guardEdit = useEditGuard();
-  const { isViewer } = useClubAccess();
-
-  async function openEditor() {
-    if (!onSave || (await onSave())) {
-      navigation.navigate(
-        'EventEditor',
-        plan.documentType === 'session'
-          ? { sessionId: plan.id }
-          : { matchSetupId: plan.id },
-      );
-    }
-  }
-
-  if (isViewer) {
-    return null;
-  }
-  return (
-    <ListCard>
-      <ListRow
-        icon={CalendarPlus}
-        title="Add to calendar"
-        subtitle="Set a time and a place"
-        onPress={() => guardEdit(() => void openEditor())}
-      />
-    </ListCard>
   );
 }
 

@@ -62,7 +62,7 @@ function EventBlock({ dayEvent }: { dayEvent: DayEvent }) {
         </Text>
       </Row>
       <Text variant="captionBold" numberOfLines={3} style={textStyle}>
-        {event.title}
+        {row.title}
       </Text>
       <Text variant="caption" numberOfLines={3} style={textStyle}>
         {details.filter(Boolean).join(' · ')}

@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { formatUpcomingStart } from '../../domain/calendar/eventText';
 import { EVENT_TYPE_LABELS } from '../../domain/calendar/eventTypes';
-import { PLAN_NOUNS, PLAN_TYPES } from '../../domain/calendar/planLinks';
+import { getEventTitle, PLAN_NOUNS, PLAN_TYPES } from '../../domain/calendar/planLinks';
 import type { CalendarEvent } from '../../domain/documents/types';
 import { toDateKey } from '../../domain/time';
 import { useClubAccess } from '../../hooks/useClubAccess';
@@ -32,6 +32,7 @@ export function NextEventCard({ event, nowMs }: NextEventCardProps) {
   const { plan, isDeleted } = useEventPlan(event);
   const { description, board, isRunnable } = usePlanSummary(plan);
   const teamName = useEventTeamName(event, plan);
+  const title = getEventTitle(event, plan);
   const planType = PLAN_TYPES[event.type];
 
   const overline =
@@ -71,7 +72,7 @@ export function NextEventCard({ event, nowMs }: NextEventCardProps) {
     <View style={[styles.card, hasLargeText && styles.stacked]}>
       <View style={[styles.content, !hasLargeText && styles.flexible]}>
         <Touchable
-          label={`${overline}, ${event.title}, ${details}`}
+          label={`${overline}, ${title}, ${details}`}
           onPress={open}
           style={styles.texts}
         >
@@ -84,7 +85,7 @@ export function NextEventCard({ event, nowMs }: NextEventCardProps) {
             numberOfLines={3}
             style={styles.title}
           >
-            {event.title}
+            {title}
           </Text>
           <Text variant="caption" color="onNavySecondary" numberOfLines={3}>
             {details}

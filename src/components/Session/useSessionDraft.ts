@@ -9,7 +9,7 @@ import { useActiveSport } from '../../hooks/useActiveSport';
 import { useDocument } from '../../hooks/useDocument';
 import { useDraft } from '../../hooks/useDraft';
 import { useLinkPlan } from '../../hooks/useLinkPlan';
-import { useTeamFilter, useTeams } from '../../hooks/useTeams';
+import { useDefaultTeam, useTeams } from '../../hooks/useTeams';
 import type { RootParameters } from '../../navigators/routeParameters';
 import { showFlash } from '../../services/flashMessage';
 
@@ -26,13 +26,12 @@ function useInitialContent({
 }: SessionParameters) {
   const [activeSport] = useActiveSport();
   const teams = useTeams();
-  const { myTeams } = useTeamFilter();
+  const defaultTeam = useDefaultTeam();
   const event = useDocument('event', eventId);
   const firstExercise = useDocument('exercise', exerciseIds[0]);
   return () => {
-    const ownTeams = myTeams.length > 0 ? myTeams : teams;
-    const onlyTeam = ownTeams.length === 1 ? ownTeams[0] : undefined;
-    const teamReference = event ?? { teamId: teamId ?? onlyTeam?.id };
+    const teamReference =
+      event?.team || event?.teamId ? event : { teamId: teamId ?? defaultTeam?.id };
     const team = findTeam(teams, teamReference);
     return createSession({
       sport: firstExercise?.sport ?? team?.sport ?? activeSport,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import type { ClubDocument } from '../../domain/documents/types';
+import { useConflictCopyId } from '../../hooks/useDocumentSummaries';
 import { Badge, Banner } from '../ui';
 
 interface ConflictProps {
@@ -15,24 +16,24 @@ export function ConflictBadge({ document }: ConflictProps) {
   ) : null;
 }
 
-/** Leads from a conflict copy's own screen to its review. */
+/** Leads to the review from the screen of a conflict copy, or of its source. */
 export function ConflictBanner({ document }: ConflictProps) {
   const navigation = useNavigation();
-  if (!document.conflictSourceId) {
+  const { id, documentType, conflictSourceId } = document;
+  const ownCopyId = useConflictCopyId(documentType, id);
+  const conflictCopyId = conflictSourceId ? id : ownCopyId;
+  if (!conflictCopyId) {
     return null;
   }
   return (
     <Banner
       tone="yellow"
       icon={GitCompare}
-      message="Conflict copy: two edits crossed, and both were kept."
+      message={conflictSourceId ? 'Conflict copy: two edits crossed, and both were kept.' : 'Two edits crossed. The other one is kept as a copy.'}
       action={{
         label: 'Review',
         onPress: () =>
-          navigation.navigate('ConflictReview', {
-            documentType: document.documentType,
-            conflictCopyId: document.id,
-          }),
+          navigation.navigate('ConflictReview', { documentType, conflictCopyId }),
       }}
     />
   );

@@ -22,7 +22,7 @@ import {
   type TimeRange,
 } from './dates';
 import { EVENT_TYPE_LABELS, EVENT_TYPES, type EventType } from './eventTypes';
-import { getLinkedPlan, setLinkedPlan } from './planLinks';
+import { getLinkedPlan, hasOwnTitle, setLinkedPlan } from './planLinks';
 import {
   listOccurrenceDates,
   MAX_RECURRENCE_DAYS,
@@ -157,7 +157,7 @@ export function toEventFormValues(
     ...range,
     ...getDefaultRule(range.start),
     type: event.type,
-    title: event.title === EVENT_TYPE_LABELS[event.type] ? '' : event.title,
+    title: hasOwnTitle(event) ? event.title : '',
     location: event.location,
     notes: event.notes ?? '',
     team: event.team ?? '',

@@ -57,19 +57,32 @@ export function getPlanTitle(plan: Plan): string {
     : truncateText(getMatchTitle(plan), MAX_TITLE_LENGTH);
 }
 
-/** Links `plan`. An event with no team, or no title of its own, takes the plan's. */
+/** An event with no title of its own stores its type's label, and shows its plan's title. */
+export function getEventTitle(
+  event: Pick<CalendarEvent, 'type' | 'title'>,
+  plan: Plan | undefined,
+): string {
+  return plan && !hasOwnTitle(event) ? getPlanTitle(plan) : event.title;
+}
+
+export function hasOwnTitle(
+  event: Pick<CalendarEvent, 'type' | 'title'>,
+): boolean {
+  return event.title !== EVENT_TYPE_LABELS[event.type];
+}
+
+/** Links `plan`. An event with no team takes the plan's. */
 export function attachPlan<Event extends DocumentContent<'event'>>(
   event: Event,
   plan: Plan,
 ): Event {
   const type = plan.documentType === 'session' ? 'training' : 'game';
-  const hasOwnTitle = event.title !== EVENT_TYPE_LABELS[event.type];
   const { team, teamId } = event.team || event.teamId ? event : plan;
   return setLinkedPlan(
     {
       ...event,
       type,
-      title: hasOwnTitle ? event.title : getPlanTitle(plan),
+      title: hasOwnTitle(event) ? event.title : EVENT_TYPE_LABELS[type],
       team: team || undefined,
       teamId,
     },

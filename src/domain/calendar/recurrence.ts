@@ -90,7 +90,7 @@ export function applySeriesEdit(
     return isEdited ? edited[key] : occurrence[key];
   }
   const type = pickValue('type');
-  // A cleared title must not erase the titles that later events took from their plans.
+  // A cleared title must not erase the different titles of later events.
   const isTitleShared =
     edited.title !== EVENT_TYPE_LABELS[edited.type] ||
     occurrence.title === original.title;

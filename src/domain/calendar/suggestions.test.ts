@@ -1,4 +1,4 @@
-import { findLastSession, listFrequentLocations } from './suggestions';
+import { findLastSession, findUnplannedEvents, listFrequentLocations } from './suggestions';
 
 function buildSession(date, fields = {}) {
   return { date, team: '', exerciseIds: ['rondo'], updatedAt: '', ...fields };
@@ -32,4 +32,25 @@ test('locations are suggested most used first, without the blank one', () => {
   }));
 
   expect(listFrequentLocations(events)).toEqual(['Pitch 2', 'Hall']);
+});
+
+describe('the unplanned events of a session', () => {
+  const session = { documentType: 'session', date: '2027-01-14', team: 'U15' };
+  const training = { type: 'training', start: '2027-01-14T18:00', team: 'U15' };
+
+  test.each([
+    ['a training of its team', training],
+    ['a training with no team', { ...training, team: undefined }],
+  ])('include %s', (_description, event) => {
+    expect(findUnplannedEvents([event], session)).toEqual([event]);
+  });
+
+  test.each([
+    ['another date', { start: '2027-01-15T18:00' }],
+    ['another team', { team: 'U17' }],
+    ['another type', { type: 'game' }],
+    ['a session', { sessionId: 'pressing' }],
+  ])('exclude an event with %s', (_description, fields) => {
+    expect(findUnplannedEvents([{ ...training, ...fields }], session)).toEqual([]);
+  });
 });

@@ -2,9 +2,9 @@ import type { CalendarEvent, TrainingSession } from '../documents/types';
 import { sortByKey } from '../sorting';
 import { isSameName } from '../team/roster';
 import type { TeamReference } from '../team/teamFilter';
-import type { DateKey } from '../time';
+import { toDateKey, type DateKey } from '../time';
 import { countDaysBetween } from './dates';
-import type { Plan } from './planLinks';
+import { getLinkedPlan, PLAN_TYPES, type Plan } from './planLinks';
 
 const MAX_LOCATION_COUNT = 6;
 
@@ -36,6 +36,29 @@ export function findLastSession(
   return (
     latestFirst.find(session => isSameTeam(session, team)) ?? latestFirst[0]
   );
+}
+
+function hasTeam({ team, teamId }: TeamReference): boolean {
+  return Boolean(team || teamId);
+}
+
+/**
+ * Returns the events on the date of `plan` that it could be linked to, earliest first:
+ * those of its type that link no plan and do not belong to another team.
+ */
+export function findUnplannedEvents(
+  events: readonly CalendarEvent[],
+  plan: Pick<Plan, 'documentType' | 'date'> & TeamReference,
+): CalendarEvent[] {
+  const candidates = events.filter(
+    event =>
+      PLAN_TYPES[event.type] === plan.documentType &&
+      !getLinkedPlan(event) &&
+      !event.conflictSourceId &&
+      (!hasTeam(event) || !hasTeam(plan) || isSameTeam(event, plan)) &&
+      toDateKey(event.start) === plan.date,
+  );
+  return sortByKey(candidates, event => Date.parse(event.start));
 }
 
 /** Returns `plans` with those dated nearest to `date` first. */

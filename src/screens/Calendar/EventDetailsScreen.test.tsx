@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getTimes,
   pressButton,
+  pressByRole,
   setLocalTime,
 } from '../../../test/calendarScreens';
 import { TestApp } from '../../../test/TestApp';
@@ -122,4 +123,22 @@ test('an event that is deleted while open says so', async () => {
   app.club.saveDocument({ ...event, deleted: true });
 
   expect(await screen.findByText('This event was deleted')).toBeVisible();
+});
+
+test('an event with no title follows the renaming of its session', async () => {
+  const app = new TestApp();
+  const session = app.club.createDocument('session', { title: 'Pressing' });
+  const event = app.club.createDocument('event', {
+    ...getTimes('2027-01-14T18:00'),
+    title: 'Training',
+  });
+  await openDetails(app, event);
+  await pressButton('Choose a session');
+  await pressByRole('radio', /^Pressing/);
+  await screen.findByRole('heading', { name: 'Pressing' });
+
+  app.club.saveDocument({ ...session, title: 'Finishing' });
+  await app.settle();
+
+  expect(screen.getByRole('heading', { name: 'Finishing' })).toBeVisible();
 });

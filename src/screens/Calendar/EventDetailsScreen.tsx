@@ -29,6 +29,7 @@ import type { RecurrenceScope } from '../../domain/calendar/recurrence';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useEventActions } from '../../hooks/useEventActions';
+import { useEventTitle } from '../../hooks/useEventPlan';
 import { useOpenedDocument } from '../../hooks/useOpenedDocument';
 import type { ScreenProps } from '../../navigators/routeParameters';
 
@@ -38,6 +39,7 @@ export function EventDetailsScreen({
 }: ScreenProps<'EventDetails'>) {
   const { eventId } = route.params;
   const { document: event, status } = useOpenedDocument('event', eventId);
+  const title = useEventTitle(event);
   const { isViewer } = useClubAccess();
   const guardEdit = useEditGuard();
   const { deleteEvent, countFollowing } = useEventActions();
@@ -83,7 +85,7 @@ export function EventDetailsScreen({
           />
         </Row>
         <Text role="heading" variant="title">
-          {event.title}
+          {title}
         </Text>
       </Column>
       <EventFacts event={event} followingCount={followingCount} />

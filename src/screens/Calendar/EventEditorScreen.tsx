@@ -8,7 +8,7 @@ import { useDocument } from '../../hooks/useDocument';
 import { useDraft } from '../../hooks/useDraft';
 import type { SavedEventForm } from '../../hooks/useEventActions';
 import { getPlanRoute } from '../../hooks/useEventPlan';
-import { useTeamFilter } from '../../hooks/useTeams';
+import { useDefaultTeam } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigators/routeParameters';
 import { showFlash } from '../../services/flashMessage';
 
@@ -19,8 +19,7 @@ export function EventEditorScreen({
   const session = useDocument('session', params.sessionId);
   const matchSetup = useDocument('matchSetup', params.matchSetupId);
   const sourcePlan = session ?? matchSetup;
-  const { myTeams } = useTeamFilter();
-  const defaultTeam = myTeams.length === 1 ? myTeams[0] : undefined;
+  const defaultTeam = useDefaultTeam();
   const isNew = params.eventId === undefined;
 
   const draft = useDraft('event', params.eventId, {

@@ -14,7 +14,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useLeaveEffect } from '../../hooks/useLeaveEffect';
 import { useLinkPlan } from '../../hooks/useLinkPlan';
 import { usePreference } from '../../hooks/usePreference';
-import { useTeamFilter, useTeams } from '../../hooks/useTeams';
+import { useDefaultTeam, useTeams } from '../../hooks/useTeams';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigators/routeParameters';
 
@@ -28,11 +28,9 @@ function NewMatchDay({
   const [sport] = useActiveSport();
   const [variant] = usePreference('hockeyVariant');
   const teams = useTeams();
-  const { myTeams } = useTeamFilter();
+  const defaultTeam = useDefaultTeam();
   const [initialDetails] = useState((): MatchDetails => {
-    const likelyTeams = myTeams.length > 0 ? myTeams : teams;
-    const onlyTeam = likelyTeams.length === 1 ? likelyTeams[0] : undefined;
-    const team = findTeam(teams, { teamId: params?.teamId }) ?? onlyTeam;
+    const team = findTeam(teams, { teamId: params?.teamId }) ?? defaultTeam;
     return {
       opponent: '',
       date: params?.date ?? today,

@@ -87,3 +87,11 @@ test('a viewer is offered no choice', async () => {
   expect(screen.getByText(/An editor or admin can choose/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Keep/ })).toBeNull();
 });
+
+test('the review opens from the document that has a conflict copy', async () => {
+  await openReview();
+  await app.navigate('NoteEditor', { noteId: original.id });
+  await pressButton('Review');
+  await pressButton('Keep copy');
+  expect(screen.getByDisplayValue('earlier')).toBeVisible();
+});
