@@ -49,6 +49,8 @@ function renderShape(shape: Shape, index: number) {
           y={shape.y}
           fill={shape.fill}
           fontFamily={`${fonts.headingBold}, sans-serif`}
+          // Without a weight, iOS picks the family's face that is nearest to regular.
+          fontWeight="bold"
           fontSize={shape.fontSize}
           textAnchor="middle"
         >

@@ -49,7 +49,9 @@ export function Sheet({
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ActionSheetRef>(null);
-  const [isLandscape, setIsLandscape] = useState(false);
+  // The library repositions the sheet only when the sheet's own size changes, and by then may
+  // not have the window's new size. So each window resize also changes the height by a point.
+  const [isHeaderPadded, setIsHeaderPadded] = useState(false);
   const isPresentedRef = useRef(false);
   const onCloseRef = useRef(onClose);
 
@@ -89,14 +91,12 @@ export function Sheet({
       containerStyle={isTall ? styles.tallSheet : styles.sheet}
       ExtraOverlayComponent={
         <View
-          onLayout={({ nativeEvent: { layout } }) =>
-            setIsLandscape(layout.width > layout.height)
-          }
-          style={styles.rotationSensor}
+          onLayout={() => setIsHeaderPadded(isPadded => !isPadded)}
+          style={styles.windowSensor}
         />
       }
     >
-      <View style={[styles.header, isLandscape && styles.landscapeHeader]}>
+      <View style={[styles.header, isHeaderPadded && styles.paddedHeader]}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -146,9 +146,8 @@ const useStyles = createThemedStyles(({ colors }) => {
       paddingRight: spacing.xs,
       paddingBottom: spacing.xs,
     },
-    // The library repositions the sheet only when its size changes, so a rotation must change it.
-    landscapeHeader: { paddingTop: 1 },
-    rotationSensor: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+    paddedHeader: { paddingTop: 1 },
+    windowSensor: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     title: { flex: 1 },
     content: {
       gap: spacing.lg,
