@@ -126,7 +126,9 @@ test('a reminder follows an event from another device, and opens it', async ({
 
   await expect
     .poll(async () => (await device.getScheduledNotifications()).eventReminders)
-    .toMatchObject([{ triggerAt: start.clone().subtract(1, 'hour').valueOf() }]);
+    .toMatchObject([
+      { triggerAt: start.clone().subtract(1, 'hour').valueOf() },
+    ]);
   await page.evaluate(
     eventId =>
       window.chalkline.notifications.press('eventReminders', { eventId }),

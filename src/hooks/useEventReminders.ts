@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { EVENT_TYPE_LABELS } from '../domain/calendar/eventTypes';
-import { getEventTitle, getLinkedPlan, type Plan } from '../domain/calendar/planLinks';
+import {
+  getEventTitle,
+  getLinkedPlan,
+  type Plan,
+} from '../domain/calendar/planLinks';
 import { listReminders, type Reminder } from '../domain/calendar/reminders';
 import type { DateFormatter } from '../domain/dateFormatter';
 import { showFlash } from '../services/flashMessage';

@@ -3,7 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { formatUpcomingStart } from '../../domain/calendar/eventText';
 import { EVENT_TYPE_LABELS } from '../../domain/calendar/eventTypes';
-import { getEventTitle, PLAN_NOUNS, PLAN_TYPES } from '../../domain/calendar/planLinks';
+import {
+  getEventTitle,
+  PLAN_NOUNS,
+  PLAN_TYPES,
+} from '../../domain/calendar/planLinks';
 import type { CalendarEvent } from '../../domain/documents/types';
 import { toDateKey } from '../../domain/time';
 import { useClubAccess } from '../../hooks/useClubAccess';

@@ -31,7 +31,9 @@ function useInitialContent({
   const firstExercise = useDocument('exercise', exerciseIds[0]);
   return () => {
     const teamReference =
-      event?.team || event?.teamId ? event : { teamId: teamId ?? defaultTeam?.id };
+      event?.team || event?.teamId
+        ? event
+        : { teamId: teamId ?? defaultTeam?.id };
     const team = findTeam(teams, teamReference);
     return createSession({
       sport: firstExercise?.sport ?? team?.sport ?? activeSport,

@@ -29,11 +29,18 @@ export function ConflictBanner({ document }: ConflictProps) {
     <Banner
       tone="yellow"
       icon={GitCompare}
-      message={conflictSourceId ? 'Conflict copy: two edits crossed, and both were kept.' : 'Two edits crossed. The other one is kept as a copy.'}
+      message={
+        conflictSourceId
+          ? 'Conflict copy: two edits crossed, and both were kept.'
+          : 'Two edits crossed. The other one is kept as a copy.'
+      }
       action={{
         label: 'Review',
         onPress: () =>
-          navigation.navigate('ConflictReview', { documentType, conflictCopyId }),
+          navigation.navigate('ConflictReview', {
+            documentType,
+            conflictCopyId,
+          }),
       }}
     />
   );

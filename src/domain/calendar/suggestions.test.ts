@@ -1,4 +1,8 @@
-import { findLastSession, findUnplannedEvents, listFrequentLocations } from './suggestions';
+import {
+  findLastSession,
+  findUnplannedEvents,
+  listFrequentLocations,
+} from './suggestions';
 
 function buildSession(date, fields = {}) {
   return { date, team: '', exerciseIds: ['rondo'], updatedAt: '', ...fields };
@@ -51,6 +55,8 @@ describe('the unplanned events of a session', () => {
     ['another type', { type: 'game' }],
     ['a session', { sessionId: 'pressing' }],
   ])('exclude an event with %s', (_description, fields) => {
-    expect(findUnplannedEvents([{ ...training, ...fields }], session)).toEqual([]);
+    expect(findUnplannedEvents([{ ...training, ...fields }], session)).toEqual(
+      [],
+    );
   });
 });
