@@ -15,6 +15,9 @@ if (launchUrl) {
   window.history.replaceState(null, '', '/');
 }
 
+// The launch benchmark starts here, after IndexedDB has been read into memory.
+performance.mark('app-start');
+
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
 );
