@@ -157,3 +157,13 @@ textarea {
 [data-testid^='token-'] {
   will-change: transform, opacity;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. Under the browser stack's `display: none`,
+ * a FlashList would measure every cell as 0 points high and mount all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  visibility: hidden;
+}

@@ -97,6 +97,16 @@ test('an older version does not replace a cached document', () => {
   expect(cache.getDocument('club', '1').version).toBe(2);
 });
 
+test('a held document keeps its identity while 1,000 others are read', () => {
+  const cache = openCache(createInMemoryStorage());
+  const events = Array.from({ length: 1001 }, (_, id) => buildEvent(id, 1, 1));
+  cache.storeDocuments(events);
+
+  const [heldEvent] = events.map(({ id }) => cache.getDocument('club', id));
+
+  expect(cache.getDocument('club', '0')).toBe(heldEvent);
+});
+
 test('a document keeps its identity between reads', () => {
   const { cache } = createLargeCache();
   expect(cache.getDocument('club', '1')).toBe(cache.getDocument('club', '1'));

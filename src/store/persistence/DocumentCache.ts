@@ -8,7 +8,6 @@ import type { RecordStore } from './RecordStore';
 import { SummaryIndex } from './SummaryIndex';
 
 const CURSOR_KEY = 'cursor';
-const MAX_PARSED_DOCUMENT_COUNT = 200;
 
 function isString(value: unknown): value is string {
   return typeof value === 'string';
@@ -20,8 +19,8 @@ function isString(value: unknown): value is string {
  */
 export class DocumentCache {
   private readonly indexes = new Map<string, SummaryIndex>();
-  /** In order of last use. It gives a document a stable object identity. */
-  private readonly parsedDocuments = new Map<string, ClubDocument>();
+  /** Selectors need a document to keep its identity for as long as anything holds it. */
+  private readonly parsedDocuments = new Map<string, WeakRef<ClubDocument>>();
 
   /** @param onCorruption Called after the cursor is reset, to start a pull. */
   constructor(
@@ -44,15 +43,13 @@ export class DocumentCache {
 
   getDocument(clubId: string, id: string): ClubDocument | undefined {
     const key = `${clubId}/${id}`;
-    const document =
-      this.parsedDocuments.get(key) ?? this.readDocument(clubId, id);
+    const parsedDocument = this.parsedDocuments.get(key)?.deref();
+    if (parsedDocument !== undefined) {
+      return parsedDocument;
+    }
+    const document = this.readDocument(clubId, id);
     if (document !== undefined) {
-      this.parsedDocuments.delete(key);
-      this.parsedDocuments.set(key, document);
-      if (this.parsedDocuments.size > MAX_PARSED_DOCUMENT_COUNT) {
-        const [leastRecentKey = key] = this.parsedDocuments.keys();
-        this.parsedDocuments.delete(leastRecentKey);
-      }
+      this.parsedDocuments.set(key, new WeakRef(document));
     }
     return document;
   }
