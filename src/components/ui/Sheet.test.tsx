@@ -7,17 +7,14 @@ import {
 import { Platform } from 'react-native';
 import { Sheet } from './Sheet';
 
-const testOnIos = Platform.OS === 'ios' ? test : test.skip;
+test('on iOS onClose runs after the modal is unmounted, so that it can present another', async () => {
+  const replacedOs = jest.replaceProperty(Platform, 'OS', 'ios');
+  const titlesAtClose = [];
+  const onClose = () => titlesAtClose.push(screen.queryByText('Share'));
+  render(<Sheet isOpen title="Share" onClose={onClose} />);
 
-testOnIos(
-  'onClose runs after the modal is unmounted, so that it can present another',
-  async () => {
-    const titlesAtClose = [];
-    const onClose = () => titlesAtClose.push(screen.queryByText('Share'));
-    render(<Sheet isOpen title="Share" onClose={onClose} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
-
-    await waitFor(() => expect(titlesAtClose).toEqual([null]));
-  },
-);
+  await waitFor(() => expect(titlesAtClose).toEqual([null]));
+  replacedOs.restore();
+});

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
@@ -67,6 +68,18 @@ export function Sheet({
       sheetRef.current?.hide();
     }
   }, [isOpen]);
+
+  // A link or a notification can open another screen, which the sheet would cover.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () =>
+      navigation?.addListener('blur', () => {
+        if (isPresentedRef.current) {
+          sheetRef.current?.hide();
+        }
+      }),
+    [navigation],
+  );
 
   function handleClose() {
     isPresentedRef.current = false;

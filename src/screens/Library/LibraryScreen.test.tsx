@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TestApp } from '../../../test/TestApp';
 
 async function openLibrary(app) {
@@ -59,4 +59,16 @@ test('clearing a search with no results brings every exercise back', async () =>
 test('a viewer has no New exercise button', async () => {
   await openLibrary(createStockedApp({ role: 'viewer' }));
   expect(screen.queryByRole('button', { name: 'New exercise' })).toBeNull();
+});
+
+test('an open sheet closes when another screen opens over the library', async () => {
+  const app = createStockedApp();
+  await openLibrary(app);
+  fireEvent.press(screen.getByRole('button', { name: 'Sort and filter' }));
+  await app.navigate('Settings');
+  await waitFor(() =>
+    expect(
+      screen.queryByText('A to Z', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
 });
