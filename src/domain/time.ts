@@ -12,7 +12,13 @@ export function toDateKey(instant: Date | string | number): DateKey {
 
 /** Returns the start of `dateKey` in the device's time zone. */
 export function parseDateKey(dateKey: DateKey): Date {
-  return moment(dateKey, DATE_KEY_FORMAT).toDate();
+  // It runs for each cell of a month, which is too often for moment's format parser.
+  const utcDate = new Date(dateKey);
+  return new Date(
+    utcDate.getUTCFullYear(),
+    utcDate.getUTCMonth(),
+    utcDate.getUTCDate(),
+  );
 }
 
 /** Formats 165 as "2:45". It also turns minutes into hours and minutes. */

@@ -17,9 +17,11 @@ import {
 } from '../store/selectors/summaries';
 import { useAppSelector } from './useDataLayer';
 
-function useSummarySource(type: DocumentType): SummarySource {
+function useSummarySource(type: DocumentType, isEnabled = true): SummarySource {
   return useAppSelector((state, persistence) => {
-    const clubId = selectActiveClub(state, persistence)?.id;
+    const clubId = isEnabled
+      ? selectActiveClub(state, persistence)?.id
+      : undefined;
     return selectSummarySource(state, persistence, clubId, type);
   });
 }
@@ -36,11 +38,12 @@ export function useDocumentSummaries<Type extends DocumentType>(
   return listLiveSummaries(useSummarySource(type)) as SummaryOf<Type>[];
 }
 
-/** The same summaries by id. */
+/** The same summaries by id. Unless `isEnabled`, it is empty and reads nothing. */
 export function useDocumentSummaryMap<Type extends DocumentType>(
   type: Type,
+  isEnabled = true,
 ): ReadonlyMap<string, SummaryOf<Type>> {
-  const summaries = mapLiveSummaries(useSummarySource(type));
+  const summaries = mapLiveSummaries(useSummarySource(type, isEnabled));
   return summaries as ReadonlyMap<string, SummaryOf<Type>>;
 }
 

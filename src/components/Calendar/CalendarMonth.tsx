@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { listWeekDates } from '../../domain/calendar/dates';
 import { getPageStart } from '../../domain/calendar/pages';
@@ -37,17 +37,19 @@ export function CalendarMonth({
   const styles = useStyles();
   const { firstDayOfWeek, formatDate } = useLocale();
   const { height, isWide, isLandscape, hasLargeText } = useWindowLayout();
+  // The grid answers a tap or a swipe before the agenda and the load render.
+  const agendaDate = useDeferredValue(selectedDate);
   const weekDates = useMemo(
-    () => listWeekDates(selectedDate, firstDayOfWeek),
-    [selectedDate, firstDayOfWeek],
+    () => listWeekDates(agendaDate, firstDayOfWeek),
+    [agendaDate, firstDayOfWeek],
   );
   const weekDays = useCalendarDays(schedule, weekDates);
   const isSideBySide = isWide && isLandscape;
 
   const agenda = (
     <DayAgenda
-      date={selectedDate}
-      events={weekDays.find(day => day.date === selectedDate)?.events ?? []}
+      date={agendaDate}
+      events={weekDays.find(day => day.date === agendaDate)?.events ?? []}
       emptyReason={emptyReason}
       onAddEvent={onAddEvent}
     />

@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { memo } from 'react';
 import type { DayEvent } from '../../domain/calendar/schedule';
 import { formatCount } from '../../domain/text';
 import type { DateKey } from '../../domain/time';
@@ -17,7 +18,7 @@ interface DayAgendaProps {
   onAddEvent?: (date: DateKey) => void;
 }
 
-export function DayAgenda({
+export const DayAgenda = memo(function DayAgenda({
   date,
   events,
   emptyReason,
@@ -63,4 +64,4 @@ export function DayAgenda({
       />
     </Section>
   );
-}
+});

@@ -12,7 +12,7 @@ export function useLibraryView() {
   const summaries = useDocumentSummaries('exercise');
   const [sort, setSort] = usePreference('librarySort');
   const [filter, setFilter] = useState<ExerciseFilter>({});
-  // The search field answers a keystroke before the cards are drawn again.
+  // A chip shows its new state before the cards are drawn again.
   const appliedFilter = useDeferredValue(filter);
 
   const allExercises = useMemo(

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { TrainingSession } from '../../domain/documents/types';
 import { formatSessionTotals } from '../../domain/session/entryText';
-import type { ResolvedSession } from '../../domain/session/resolveSession';
 import { useLocale } from '../../hooks/useLocale';
+import { useResolvedSession } from '../../hooks/useResolvedSession';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -51,20 +52,19 @@ function ThumbnailStrip({ exerciseIds }: { exerciseIds: string[] }) {
 
 interface SessionCardProps {
   session: TrainingSession;
-  resolved: ResolvedSession;
   teamName: string;
   isToday: boolean;
 }
 
-export function SessionCard({
+export const SessionCard = memo(function SessionCard({
   session,
-  resolved,
   teamName,
   isToday,
 }: SessionCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate } = useLocale();
+  const resolved = useResolvedSession(session);
   const { id: sessionId, title, date } = session;
   const exerciseIds = resolved.entries.flatMap(
     ({ exercise }) => exercise?.id ?? [],
@@ -119,7 +119,7 @@ export function SessionCard({
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1 },

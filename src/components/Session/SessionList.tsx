@@ -3,7 +3,6 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { getTeamName } from '../../domain/team/teamFilter';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useResumableDrafts } from '../../hooks/useDraft';
-import { useSessionResolver } from '../../hooks/useResolvedSession';
 import { useTeams } from '../../hooks/useTeams';
 import { PlanSection, type PlanSectionTexts } from '../Plans/PlanSection';
 import { DraftBanner } from '../Sync/DraftBanner';
@@ -22,7 +21,6 @@ const TEXTS: PlanSectionTexts = {
 export function SessionList({ query }: { query: string }) {
   const navigation = useNavigation();
   const { isViewer } = useClubAccess();
-  const resolve = useSessionResolver();
   const [draft] = useResumableDrafts('session');
   const teams = useTeams();
   const matches = useSessionSearch(query);
@@ -45,7 +43,6 @@ export function SessionList({ query }: { query: string }) {
       renderPlan={(session, isToday) => (
         <SessionCard
           session={session}
-          resolved={resolve(session)}
           teamName={getTeamName(teams, session)}
           isToday={isToday}
         />

@@ -9,7 +9,7 @@ import {
 /** The active club's sessions that have `query` in their title, team or notes, or in an exercise's title. */
 export function useSessionSearch(query: string): TrainingSession[] {
   const sessions = useDocumentSummaries('session');
-  const exercises = useDocumentSummaryMap('exercise');
+  const exercises = useDocumentSummaryMap('exercise', query !== '');
   const searchSessions = useMemo(
     () =>
       createItemSearch(

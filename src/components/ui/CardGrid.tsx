@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
 import { spacing } from '../../theme';
@@ -8,6 +8,7 @@ import { ADD_BUTTON_CLEARANCE } from './AddButton';
 
 interface CardGridProps<Item> {
   items: readonly Item[];
+  /** While it keeps its identity, only the cards whose item changed render again. */
   renderCard: (item: Item, width: number) => ReactElement;
   /** The grid scrolls to its top when this changes, as after a new search. */
   resetKey: unknown;
@@ -32,6 +33,12 @@ export function CardGrid<Item extends { id: string }>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <View style={styles.cell}>{renderCard(item, cellWidth)}</View>
+    ),
+    [renderCard, cellWidth],
+  );
 
   return (
     <FlashList
@@ -40,9 +47,7 @@ export function CardGrid<Item extends { id: string }>({
       numColumns={columnCount}
       masonry={isMasonry}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>{renderCard(item, cellWidth)}</View>
-      )}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { startTransition, useOptimistic } from 'react';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   createThemedStyles,
@@ -21,17 +22,34 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ style, ...inputProps }: SearchFieldProps) {
+/** It shows a keystroke at once, and calls `onChangeText` in a transition that the next one can interrupt. */
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  style,
+}: SearchFieldProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(newText: string) {
+    startTransition(() => {
+      setText(newText);
+      onChangeText(newText);
+    });
+  }
+
   return (
     <View style={[styles.box, style]}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <TextInput
-        {...inputProps}
+        value={text}
+        onChangeText={changeText}
+        placeholder={placeholder}
         role="searchbox"
-        aria-label={inputProps.placeholder}
+        aria-label={placeholder}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -40,12 +58,12 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         enterKeyHint="search"
         style={[fieldStyles.input, styles.input]}
       />
-      {inputProps.value !== '' && (
+      {text !== '' && (
         <IconButton
           label="Clear search"
           icon={X}
           color="textSecondary"
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

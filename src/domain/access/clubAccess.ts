@@ -35,7 +35,9 @@ export function isClubExpired(club: Club, nowMs: number): boolean {
 }
 
 function calculateTrialDaysLeft(club: Club, nowMs: number): number {
-  const dayCount = moment.utc(club.trialEndsAt).diff(nowMs, 'days', true);
+  const dayCount = moment
+    .utc(Date.parse(club.trialEndsAt))
+    .diff(nowMs, 'days', true);
   // A clock that is a second behind the server's must not show 31 days.
   return Math.min(TRIAL_DAY_COUNT, Math.ceil(dayCount));
 }
