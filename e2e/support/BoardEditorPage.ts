@@ -114,7 +114,10 @@ export class BoardEditorPage {
 
   async saveAs(title: string) {
     await this.pressButton('Save');
-    await this.page.getByLabel('Title', { exact: true }).fill(title);
+    await this.page
+      .getByRole('dialog')
+      .getByLabel('Title', { exact: true })
+      .fill(title);
     await this.pressButton('Save to library');
     await this.board.waitFor({ state: 'detached' });
   }

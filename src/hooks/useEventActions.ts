@@ -6,9 +6,12 @@ import {
 } from '../domain/calendar/eventForm';
 import {
   attachPlan,
+  findLinkedEvents,
   getLinkedPlan,
+  getTimesOnDate,
   listPlanDateChanges,
   PLAN_TYPES,
+  type Plan,
   type PlanType,
 } from '../domain/calendar/planLinks';
 import {
@@ -123,6 +126,15 @@ export function useEventActions() {
     };
   }
 
+  /** Moves the event of `plan` to the plan's date, if it has exactly one. Returns whether it moved. */
+  function moveEventToPlanDate(plan: Pick<Plan, 'id' | 'date'>): boolean {
+    const [event, ...others] = findLinkedEvents(events, plan.id);
+    if (!event || others.length > 0 || toDateKey(event.start) === plan.date) {
+      return false;
+    }
+    return actions.save(event, getTimesOnDate(event, plan.date));
+  }
+
   /** Deletes with one Undo. Linked plans stay. */
   function deleteEvent(event: CalendarEvent, scope: RecurrenceScope): boolean {
     const deleted = [event, ...listAffectedLaterEvents(event, scope)];
@@ -134,6 +146,7 @@ export function useEventActions() {
   return {
     saveForm,
     choosePlan,
+    moveEventToPlanDate,
     deleteEvent,
     countFollowing: (event: CalendarEvent) =>
       findFollowingEvents(events, event).length,

@@ -7,7 +7,10 @@ import {
 } from '../domain/calendar/planLinks';
 import type { CalendarEvent } from '../domain/documents/types';
 import { toDateKey } from '../domain/time';
-import type { RootParameters } from '../navigators/routeParameters';
+import type {
+  PlanRouteName,
+  RootParameters,
+} from '../navigators/routeParameters';
 import { useDocument } from './useDocument';
 
 export type PlanRouteParameters = RootParameters['SessionBuilder'] &
@@ -30,7 +33,7 @@ export function getPlanRoute(
   event: CalendarEvent,
   planType: PlanType,
   planId?: string,
-): [name: 'SessionBuilder' | 'MatchDay', params: PlanRouteParameters] {
+): [name: PlanRouteName, params: PlanRouteParameters] {
   const context = planId
     ? { eventId: event.id }
     : { eventId: event.id, date: toDateKey(event.start), teamId: event.teamId };

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { findLastSession } from '../domain/calendar/suggestions';
 import type { TrainingSession } from '../domain/documents/types';
-import type { TeamReference } from '../domain/team/teamFilter';
+import { findTeam, type TeamReference } from '../domain/team/teamFilter';
 import type { DateKey } from '../domain/time';
 import { useDocumentSummaries } from './useDocumentSummaries';
 
@@ -11,8 +11,9 @@ export function useLastSession(
   { team, teamId }: TeamReference,
 ): TrainingSession | undefined {
   const sessions = useDocumentSummaries('session');
+  const sport = findTeam(useDocumentSummaries('team'), { team, teamId })?.sport;
   return useMemo(
-    () => findLastSession(sessions, date, { team, teamId }),
-    [sessions, date, team, teamId],
+    () => findLastSession(sessions, date, { team, teamId, sport }),
+    [sessions, date, team, teamId, sport],
   );
 }

@@ -12,8 +12,16 @@ export type TabParameters = {
   Club: undefined;
 };
 
-/** `eventId` is the calendar event that the plan was opened from. */
-type PlanParameters = { eventId?: string; date?: string; teamId?: string };
+type PlanParameters = {
+  /** The calendar event that the plan was opened from. */
+  eventId?: string;
+  date?: string;
+  teamId?: string;
+  /** The result of a `BoardEditor` that was opened with `returnTo`. */
+  createdExerciseId?: string;
+};
+
+export type PlanRouteName = 'SessionBuilder' | 'MatchDay';
 
 export type RootParameters = {
   Welcome: undefined;
@@ -29,7 +37,14 @@ export type RootParameters = {
   ExerciseDetails: { exerciseId: string };
   ExerciseForm: { exerciseId: string };
   BoardEditor:
-    | { exerciseId?: string; sport?: Schemas['Sport']; templateId?: string }
+    | {
+        exerciseId?: string;
+        sport?: Schemas['Sport'];
+        templateId?: string;
+        kind?: Schemas['Exercise']['kind'];
+        /** The plan's screen that receives the new exercise as `createdExerciseId`. */
+        returnTo?: PlanRouteName;
+      }
     | undefined;
   Presentation: { exerciseId: string };
 

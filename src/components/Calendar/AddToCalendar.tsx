@@ -8,7 +8,10 @@ import { findUnplannedEvents } from '../../domain/calendar/suggestions';
 import type { CalendarEvent } from '../../domain/documents/types';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
-import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
+import {
+  useDocumentSummaries,
+  useDocumentSummaryMap,
+} from '../../hooks/useDocumentSummaries';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useEventTeamName } from '../../hooks/useEventTeam';
 import { useLocale } from '../../hooks/useLocale';
@@ -28,9 +31,15 @@ export function AddToCalendar({ plan, onSave }: AddToCalendarProps) {
   const { save } = useDocumentActions();
   const events = useDocumentSummaries('event');
   const { documentType, date, team, teamId } = plan;
+  const livePlans = useDocumentSummaryMap(documentType);
   const unplannedEvents = useMemo(
-    () => findUnplannedEvents(events, { documentType, date, team, teamId }),
-    [events, documentType, date, team, teamId],
+    () =>
+      findUnplannedEvents(
+        events,
+        { documentType, date, team, teamId },
+        livePlans,
+      ),
+    [events, documentType, date, team, teamId, livePlans],
   );
 
   function runAfterSave(action: () => void) {

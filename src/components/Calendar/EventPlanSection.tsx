@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NO_PLAN, type PlanChoice } from '../../domain/calendar/eventForm';
 import {
+  getLinkedPlan,
   getPlanTitle,
   PLAN_NOUNS,
   type PlanType,
@@ -19,6 +20,7 @@ import type {
 } from '../../domain/documents/types';
 import { toDateKey } from '../../domain/time';
 import { useClubAccess } from '../../hooks/useClubAccess';
+import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { useEditGuard } from '../../hooks/useEditGuard';
 import { useEventActions } from '../../hooks/useEventActions';
 import {
@@ -43,7 +45,11 @@ interface EventPlanSectionProps {
 export function EventPlanSection({ event, planType }: EventPlanSectionProps) {
   const { plan, isDeleted } = useEventPlan(event);
   const { isViewer } = useClubAccess();
+  const { restore } = useDocumentActions();
+  const guardEdit = useEditGuard();
   const noun = PLAN_NOUNS[planType];
+  const restorePlan = () =>
+    guardEdit(() => restore(getLinkedPlan(event) ?? []));
   return (
     <Section title={DOCUMENT_TYPE_LABELS[planType]}>
       {plan && <LinkedPlan event={event} plan={plan} />}
@@ -52,6 +58,9 @@ export function EventPlanSection({ event, planType }: EventPlanSectionProps) {
           tone="yellow"
           icon={FileX}
           message={`The linked ${noun} was deleted.`}
+          action={
+            isViewer ? undefined : { label: 'Restore', onPress: restorePlan }
+          }
         />
       )}
       {!plan && !isViewer && <PlanOptions event={event} planType={planType} />}

@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useMemo } from 'react';
-import {
-  moveRangeToDate,
-  parseRange,
-  serializeRange,
-} from '../../domain/calendar/dates';
 import { formatTimeRange } from '../../domain/calendar/eventText';
 import {
   findLinkedEvents,
+  getTimesOnDate,
   PLAN_NOUNS,
   type Plan,
 } from '../../domain/calendar/planLinks';
@@ -95,8 +91,7 @@ function DateMismatchBanner({
   const { formatDate } = useLocale();
   const { save } = useDocumentActions();
   const { canEdit } = useClubAccess();
-  const moveEvent = () =>
-    save(event, serializeRange(moveRangeToDate(parseRange(event), plan.date)));
+  const moveEvent = () => save(event, getTimesOnDate(event, plan.date));
   return (
     <Banner
       tone="yellow"

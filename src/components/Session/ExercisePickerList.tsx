@@ -28,7 +28,6 @@ export interface ExercisePickerListProps {
   addedIds?: readonly string[];
   pickedIds: readonly string[];
   onToggle: (exerciseId: string) => void;
-  onCreate: () => void;
 }
 
 export function ExercisePickerList({
@@ -37,7 +36,6 @@ export function ExercisePickerList({
   addedIds = [],
   pickedIds,
   onToggle,
-  onCreate,
 }: ExercisePickerListProps) {
   const summaries = useDocumentSummaries('exercise');
   const [filter, setFilter] = useState<ExerciseFilter>({ sport });
@@ -67,8 +65,7 @@ export function ExercisePickerList({
       <EmptyState
         icon={Shapes}
         title={`No ${noun}s yet`}
-        message="Draw one on the board, then add it from here."
-        action={{ label: `New ${noun}`, onPress: onCreate }}
+        message="Draw one or start from a template, and it is added here."
       />
     );
   }
@@ -135,7 +132,7 @@ export function ExercisePickerList({
           <EmptyState
             icon={SearchX}
             title={`No ${noun}s found`}
-            message="Try other words, or another sport."
+            message="Try other words or another sport, or draw a new one."
             action={{
               label: 'Clear filters',
               variant: 'secondary',

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { KIND_LABELS } from '../../domain/exercise/createExercise';
 import { formatCount } from '../../domain/text';
@@ -9,6 +9,7 @@ import {
   ExercisePickerList,
   type ExercisePickerListProps,
 } from './ExercisePickerList';
+import { useNewPlanExercise } from './useNewPlanExercise';
 
 interface ExercisePickerSheetProps extends Pick<
   ExercisePickerListProps,
@@ -23,7 +24,7 @@ interface ExercisePickerSheetProps extends Pick<
   onPick: (exerciseIds: string[]) => void;
 }
 
-/** Picks several exercises from the library, with search and filters. */
+/** Picks several exercises from the library, with search and filters, or draws a new one. */
 export function ExercisePickerSheet({
   isOpen,
   onClose,
@@ -32,7 +33,7 @@ export function ExercisePickerSheet({
   onPick,
   ...listProps
 }: ExercisePickerSheetProps) {
-  const navigation = useNavigation();
+  const openNewExercise = useNewPlanExercise(id => onPick([id]));
   const [pickedIds, setPickedIds] = useState<string[]>([]);
   const [outcome, setOutcome] = useState<'pick' | 'create'>();
   const pickedExercises = [...useDocuments('exercise', pickedIds).values()];
@@ -59,25 +60,36 @@ export function ExercisePickerSheet({
     if (outcome === 'pick') {
       onPick(pickedIds);
     } else if (outcome === 'create') {
-      navigation.navigate('BoardEditor', { sport });
+      openNewExercise(sport, kind);
     }
   }
 
-  const footer = pickedIds.length > 0 && (
-    <>
-      {pickedIds.length === maxCount && (
-        <Banner tone="yellow" message="That’s as many as there is room for." />
-      )}
+  const footer =
+    pickedIds.length === 0 ? (
       <Button
-        label={
-          kind === 'setPiece'
-            ? addLabel
-            : `${addLabel} · ${formatMinutes(totalMin)}`
-        }
-        onPress={() => setOutcome('pick')}
+        label={`New ${noun}`}
+        icon={Plus}
+        variant="secondary"
+        onPress={() => setOutcome('create')}
       />
-    </>
-  );
+    ) : (
+      <>
+        {pickedIds.length === maxCount && (
+          <Banner
+            tone="yellow"
+            message="That’s as many as there is room for."
+          />
+        )}
+        <Button
+          label={
+            kind === 'setPiece'
+              ? addLabel
+              : `${addLabel} · ${formatMinutes(totalMin)}`
+          }
+          onPress={() => setOutcome('pick')}
+        />
+      </>
+    );
   return (
     <Sheet
       isOpen={isOpen && !outcome}
@@ -90,7 +102,6 @@ export function ExercisePickerSheet({
         {...listProps}
         pickedIds={pickedIds}
         onToggle={togglePick}
-        onCreate={() => setOutcome('create')}
       />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import {
 } from '../../domain/documents/labels';
 import type { DocumentSummary } from '../../domain/documents/summary';
 import type { ClubDocument } from '../../domain/documents/types';
+import { toDateKey } from '../../domain/time';
 import { useLocale } from '../../hooks/useLocale';
 import { ListRow, type ListRowProps } from '../ui';
 import { DocumentTile } from './DocumentTile';
@@ -14,6 +15,14 @@ interface DocumentRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
   detail: string;
 }
 
+/** The events of a series, and the copies of a plan, differ in nothing but their date. */
+function getDocumentDate(document: DocumentRowProps['document']) {
+  if (document.documentType === 'event') {
+    return toDateKey(document.start);
+  }
+  return 'date' in document ? document.date : undefined;
+}
+
 /** A document of any type in a list. */
 export function DocumentRow({
   document,
@@ -22,11 +31,8 @@ export function DocumentRow({
 }: DocumentRowProps) {
   const { formatDate } = useLocale();
   const typeLabel = DOCUMENT_TYPE_LABELS[document.documentType];
-  // The events of a weekly series differ in nothing but their date.
-  const kind =
-    document.documentType === 'event'
-      ? `${typeLabel} on ${formatDate(new Date(document.start))}`
-      : typeLabel;
+  const date = getDocumentDate(document);
+  const kind = date ? `${typeLabel} on ${formatDate(date)}` : typeLabel;
   return (
     <ListRow
       leading={

@@ -8,6 +8,7 @@ import { getMatchTitle } from '../matchDay/matchDayEdits';
 import { sortByKey } from '../sorting';
 import { MAX_TITLE_LENGTH, truncateText } from '../text';
 import { toDateKey, type DateKey } from '../time';
+import { moveRangeToDate, parseRange, serializeRange } from './dates';
 import { EVENT_TYPE_LABELS, type EventType } from './eventTypes';
 
 /** What an event can link to. */
@@ -101,6 +102,11 @@ export function findLinkedEvents(
       !event.conflictSourceId,
   );
   return sortByKey(linkedEvents, event => Date.parse(event.start));
+}
+
+/** Returns the times that `event` has on `date`. */
+export function getTimesOnDate(event: CalendarEvent, date: DateKey) {
+  return serializeRange(moveRangeToDate(parseRange(event), date));
 }
 
 export interface PlanDateChange extends PlanReference {

@@ -30,6 +30,16 @@ test('a team with no session of its own gets the club’s last', () => {
   );
 });
 
+test('a team is not offered the session of another sport', () => {
+  const session = buildSession('2027-01-07', {
+    team: 'U17',
+    sport: 'football',
+  });
+  const team = { team: 'U15', sport: 'basketball' };
+
+  expect(findLastSession([session], '2027-01-12', team)).toBeUndefined();
+});
+
 test('locations are suggested most used first, without the blank one', () => {
   const events = ['Hall', '', '', 'Pitch 2', 'Pitch 2'].map(location => ({
     location,
@@ -40,13 +50,15 @@ test('locations are suggested most used first, without the blank one', () => {
 
 describe('the unplanned events of a session', () => {
   const session = { documentType: 'session', date: '2027-01-14', team: 'U15' };
+  const livePlans = new Map([['pressing', {}]]);
   const training = { type: 'training', start: '2027-01-14T18:00', team: 'U15' };
 
   test.each([
     ['a training of its team', training],
     ['a training with no team', { ...training, team: undefined }],
+    ['a training whose session was deleted', { ...training, sessionId: 'old' }],
   ])('include %s', (_description, event) => {
-    expect(findUnplannedEvents([event], session)).toEqual([event]);
+    expect(findUnplannedEvents([event], session, livePlans)).toEqual([event]);
   });
 
   test.each([
@@ -55,8 +67,8 @@ describe('the unplanned events of a session', () => {
     ['another type', { type: 'game' }],
     ['a session', { sessionId: 'pressing' }],
   ])('exclude an event with %s', (_description, fields) => {
-    expect(findUnplannedEvents([{ ...training, ...fields }], session)).toEqual(
-      [],
-    );
+    expect(
+      findUnplannedEvents([{ ...training, ...fields }], session, livePlans),
+    ).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type { CalendarEvent, TrainingSession } from '../documents/types';
+import type { CalendarEvent, Sport, TrainingSession } from '../documents/types';
 import { sortByKey } from '../sorting';
 import { isSameName } from '../team/roster';
 import type { TeamReference } from '../team/teamFilter';
@@ -16,12 +16,12 @@ function isSameTeam(first: TeamReference, second: TeamReference): boolean {
 
 /**
  * Returns the latest session dated `date` or earlier that has content: the team's
- * own if it has one, else any.
+ * own if it has one, else any in the team's `sport`.
  */
 export function findLastSession(
   sessions: readonly TrainingSession[],
   date: DateKey,
-  team: TeamReference,
+  team: TeamReference & { sport?: Sport },
 ): TrainingSession | undefined {
   const candidates = sessions.filter(
     session =>
@@ -34,7 +34,8 @@ export function findLastSession(
     session => session.date + session.updatedAt,
   ).reverse();
   return (
-    latestFirst.find(session => isSameTeam(session, team)) ?? latestFirst[0]
+    latestFirst.find(session => isSameTeam(session, team)) ??
+    latestFirst.find(session => !team.sport || session.sport === team.sport)
   );
 }
 
@@ -44,16 +45,17 @@ function hasTeam({ team, teamId }: TeamReference): boolean {
 
 /**
  * Returns the events on the date of `plan` that it could be linked to, earliest first:
- * those of its type that link no plan and do not belong to another team.
+ * those of its type that link none of `livePlans` and do not belong to another team.
  */
 export function findUnplannedEvents(
   events: readonly CalendarEvent[],
   plan: Pick<Plan, 'documentType' | 'date'> & TeamReference,
+  livePlans: ReadonlyMap<string, Plan>,
 ): CalendarEvent[] {
   const candidates = events.filter(
     event =>
       PLAN_TYPES[event.type] === plan.documentType &&
-      !getLinkedPlan(event) &&
+      !livePlans.has(getLinkedPlan(event)?.id ?? '') &&
       !event.conflictSourceId &&
       (!hasTeam(event) || !hasTeam(plan) || isSameTeam(event, plan)) &&
       toDateKey(event.start) === plan.date,

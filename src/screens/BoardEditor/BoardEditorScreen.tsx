@@ -23,13 +23,21 @@ export function BoardEditorScreen({
 }: ScreenProps<'BoardEditor'>) {
   const [activeSport] = useActiveSport();
   const [hockeyVariant] = usePreference('hockeyVariant');
-  const { exerciseId, sport = activeSport, templateId } = route.params ?? {};
+  const {
+    exerciseId,
+    sport = activeSport,
+    templateId,
+    kind,
+  } = route.params ?? {};
   const draft = useDraft('exercise', exerciseId, {
-    createContent: () =>
-      createExerciseFromTemplate(templateId) ??
-      createExercise(
-        createEmptyBoard(sport, createDefaultSurface(sport, hockeyVariant)),
-      ),
+    createContent() {
+      const content =
+        createExerciseFromTemplate(templateId) ??
+        createExercise(
+          createEmptyBoard(sport, createDefaultSurface(sport, hockeyVariant)),
+        );
+      return { ...content, kind: kind ?? content.kind };
+    },
   });
   const { document: exercise, status, isDirty } = draft;
   const { isViewer } = useClubAccess(exercise?.clubId);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardWorkspace } from '../../components/BoardEditor/BoardWorkspace';
@@ -31,6 +31,7 @@ export function ExerciseBoardEditor({
   exercise,
 }: ExerciseBoardEditorProps) {
   const navigation = useNavigation<ScreenProps<'BoardEditor'>['navigation']>();
+  const { params } = useRoute<ScreenProps<'BoardEditor'>['route']>();
   const { create } = useDocumentActions();
   const guardEdit = useEditGuard();
   const allowLeaving = useDiscardGuard(draft.isDirty, draft.discard);
@@ -53,9 +54,11 @@ export function ExerciseBoardEditor({
     }
     allowLeaving();
     const message = `${KIND_LABELS[savedExercise.kind]} saved`;
-    // A plan that is being edited underneath must stay open.
-    const isOverTabs = navigation.getState().routes.at(-2)?.name === 'Tabs';
-    if (isNew && isOverTabs) {
+    if (params?.returnTo) {
+      const result = { createdExerciseId: savedExercise.id };
+      navigation.popTo(params.returnTo, result, { merge: true });
+      showFlash({ message });
+    } else if (isNew) {
       const openDetails = () =>
         navigation.navigate('ExerciseDetails', {
           exerciseId: savedExercise.id,
@@ -75,7 +78,7 @@ export function ExerciseBoardEditor({
     if (draft.isNew && title === '') {
       draft.discard();
       allowLeaving();
-      navigation.replace('BoardEditor', { templateId });
+      navigation.replace('BoardEditor', { ...params, templateId });
       return;
     }
     const template = createExerciseFromTemplate(templateId);
@@ -114,7 +117,7 @@ export function ExerciseBoardEditor({
   return (
     <BoardWorkspace
       editor={editor}
-      title={title || 'New exercise'}
+      title={title || `New ${KIND_LABELS[kind].toLowerCase()}`}
       primaryAction={{
         label: 'Save',
         onPress: () => guardEdit(title ? save : () => setSheetName('save')),
@@ -144,7 +147,7 @@ export function ExerciseBoardEditor({
       {sheetName === 'save' && (
         <TitleSheet
           {...titleSheetProps}
-          heading="Name this exercise"
+          heading={`Name this ${KIND_LABELS[kind].toLowerCase()}`}
           submitLabel="Save to library"
           onSubmit={save}
         />

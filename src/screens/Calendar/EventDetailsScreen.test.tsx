@@ -142,3 +142,16 @@ test('an event with no title follows the renaming of its session', async () => {
 
   expect(screen.getByRole('heading', { name: 'Finishing' })).toBeVisible();
 });
+
+test('a deleted session is restored from its event', async () => {
+  const app = new TestApp();
+  const session = app.club.createDocument('session');
+  app.club.saveDocument({ ...session, deleted: true });
+  const event = app.club.createDocument('event', { sessionId: session.id });
+  await openDetails(app, event);
+
+  await pressButton('Restore');
+  await app.settle();
+
+  expect(app.club.listDocuments('session')).toMatchObject([{ deleted: false }]);
+});

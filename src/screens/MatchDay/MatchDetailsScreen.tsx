@@ -3,11 +3,14 @@ import { UnavailableDocument } from '../../components/Sync/UnavailableDocument';
 import { updateMatchDetails } from '../../domain/matchDay/matchDayEdits';
 import { findTeam } from '../../domain/team/teamFilter';
 import { useDraft } from '../../hooks/useDraft';
+import { useEventActions } from '../../hooks/useEventActions';
 import { useTeams } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../navigators/routeParameters';
+import { showFlash } from '../../services/flashMessage';
 
 export function MatchDetailsScreen({ route }: ScreenProps<'MatchDetails'>) {
   const teams = useTeams();
+  const { moveEventToPlanDate } = useEventActions();
   const { document, status, save } = useDraft(
     'matchSetup',
     route.params.matchSetupId,
@@ -28,7 +31,13 @@ export function MatchDetailsScreen({ route }: ScreenProps<'MatchDetails'>) {
       details={{ sport, surface, opponent, date, team, teamId, teamSize }}
       onSubmit={details => {
         const players = findTeam(teams, details)?.players ?? [];
-        return !!save(current => updateMatchDetails(current, players, details));
+        const saved = save(current =>
+          updateMatchDetails(current, players, details),
+        );
+        if (saved && saved.date !== date && moveEventToPlanDate(saved)) {
+          showFlash({ message: 'The game moved in the calendar too' });
+        }
+        return saved !== undefined;
       }}
     />
   );
