@@ -155,3 +155,21 @@ test('a season of match days', async ({ page, device, coach, capture }) => {
   await page.getByText('This match day was deleted').waitFor();
   await capture('match-day-deleted', ['light']);
 });
+
+test('match day in an expired club, offline', async ({
+  page,
+  device,
+  coach,
+  capture,
+}) => {
+  await saveDemoDocuments(coach, ['team', 'exercise', 'matchSetup']);
+  await coach.expireTrial();
+  await device.launchSignedIn(coach);
+  await device.setOffline(true);
+  await device.openTab('Plans');
+  await page.getByRole('tab', { name: 'Match days' }).tap();
+  await capture('match-days-expired-offline', ['light', 'small']);
+
+  await page.getByRole('button', { name: /^vs / }).first().tap();
+  await capture('match-day-expired-offline', ['light', 'small']);
+});

@@ -37,3 +37,21 @@ test('teams', async ({ page, device, coach, capture }) => {
   await tapButton('Preview');
   await capture('team-paste-preview');
 });
+
+test('teams in an expired club, offline', async ({
+  page,
+  device,
+  coach,
+  capture,
+}) => {
+  await saveDemoDocuments(coach, ['team']);
+  await coach.expireTrial();
+  await device.launchSignedIn(coach);
+  await device.setOffline(true);
+  await device.openTab('Club');
+  await device.tapButton(/^Teams/);
+  await capture('teams-expired-offline', ['light', 'small']);
+
+  await page.getByRole('button', { name: /^U15/ }).last().tap();
+  await capture('team-expired-offline', ['light', 'small']);
+});

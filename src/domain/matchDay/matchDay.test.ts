@@ -41,6 +41,18 @@ describe('filling from the team', () => {
     });
   });
 
+  test('orders basketball’s positions from point guard to centre', () => {
+    const players = ['C', 'PF', 'Point guard', 'SF', 'SG'].map(position => ({
+      id: position,
+      name: position,
+      position,
+    }));
+
+    const { starters } = buildFilledMatchDay({ sport: 'basketball' }, players);
+
+    expect(starters).toEqual(['Point guard', 'SG', 'SF', 'PF', 'C']);
+  });
+
   test('shows shirt numbers on the tokens', () => {
     expect(getToken(FILLED, STRIKER_ID)).toMatchObject({
       label: '19',

@@ -1,4 +1,9 @@
-import type { BoardItem, DocumentContent, Player } from '../documents/types';
+import type {
+  BoardItem,
+  DocumentContent,
+  Player,
+  Sport,
+} from '../documents/types';
 import { findByName, sortPlayers } from '../team/roster';
 import {
   buildPositionTokens,
@@ -18,6 +23,7 @@ export interface Position {
 
 /** Everyone that a match day knows, each in exactly one group. */
 export interface Squad {
+  sport: Sport;
   positions: Position[];
   subs: Member[];
   /** Rostered players who are available and not selected. */
@@ -97,5 +103,5 @@ export function readSquad(
       !members.some(({ id }) => id === player.id) &&
       !findByName(members, player.name),
   );
-  return { positions, subs, reserves, unavailable };
+  return { sport: matchDay.sport, positions, subs, reserves, unavailable };
 }

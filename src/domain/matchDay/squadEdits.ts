@@ -1,4 +1,8 @@
-import { getPlayingLine, type PlayingLine } from '../team/positions';
+import {
+  getBasketballNumber,
+  getPlayingLine,
+  type PlayingLine,
+} from '../team/positions';
 import { isSameName } from '../team/roster';
 import { getFormationLabel } from './matchFormat';
 import { type Member, type Position, type Squad } from './squad';
@@ -19,6 +23,7 @@ function replaceMember(
   const replaceAll = (members: Member[]) =>
     members.flatMap(member => replace(member) ?? []);
   return {
+    ...squad,
     positions: squad.positions.map(({ token, member }) => ({
       token,
       member: member && replace(member),
@@ -88,6 +93,9 @@ const isInLine: FitRule = (member, _, line) =>
   getPlayingLine(member.position) === line;
 const hasNumber: FitRule = (member, label) => String(member.number) === label;
 
+const hasBasketballNumber: FitRule = (member, label) =>
+  String(getBasketballNumber(member.position)) === label;
+
 /** From the best fit to the weakest. */
 const FIT_RULES: FitRule[] = [
   (member, label) => isSameName(member.position ?? '', label),
@@ -101,7 +109,11 @@ const FIT_RULES: FitRule[] = [
 /** Fills the vacant positions with the reserves who fit them best, and benches the rest. */
 export function fillFromTeam(squad: Squad): Squad {
   let filled = squad;
-  for (const rule of FIT_RULES) {
+  const rules =
+    squad.sport === 'basketball'
+      ? [hasBasketballNumber, ...FIT_RULES]
+      : FIT_RULES;
+  for (const rule of rules) {
     for (const position of filled.positions.filter(({ member }) => !member)) {
       const label = getFormationLabel(position.token);
       const line = getPositionLine(position, squad);

@@ -15,11 +15,33 @@ const PATTERNS_BY_LINE: Record<PlayingLine, RegExp> = {
 
 const LINES = Object.keys(PATTERNS_BY_LINE) as PlayingLine[];
 
+/** Basketball's positions 1 to 5. */
+const BASKETBALL_PATTERNS = [
+  /^(pg|point guard)$/,
+  /^(sg|shooting guard)$/,
+  /^(sf|small forward)$/,
+  /^(pf|power forward)$/,
+  /^(c|cent(re|er)|pivot?)$/,
+];
+
+function normalizePosition(position: string | undefined): string {
+  const [first = ''] = foldText(position ?? '').split('/');
+  return first.replace(/[-.\s]+/g, ' ').trim();
+}
+
+/** The number from 1 to 5 that basketball gives a position such as "PG" or "Centre". */
+export function getBasketballNumber(
+  position: string | undefined,
+): number | undefined {
+  const text = normalizePosition(position);
+  const index = BASKETBALL_PATTERNS.findIndex(pattern => pattern.test(text));
+  return index >= 0 ? index + 1 : undefined;
+}
+
 /** The line that a position such as "Left back" or "GK" plays in. For "CB/RB" it is that of the first. */
 export function getPlayingLine(
   position: string | undefined,
 ): PlayingLine | undefined {
-  const [first = ''] = foldText(position ?? '').split('/');
-  const text = first.replace(/[-.\s]+/g, ' ').trim();
+  const text = normalizePosition(position);
   return LINES.find(line => PATTERNS_BY_LINE[line].test(text));
 }
