@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/bytedance/sonic"
 	"github.com/google/uuid"
 )
 
@@ -61,7 +62,7 @@ func splitObject(object map[string]any) (Document, error) {
 		metadata[field] = object[field]
 		delete(object, field)
 	}
-	content, err := json.Marshal(object)
+	content, err := sonic.ConfigStd.Marshal(object)
 	if err != nil {
 		return Document{}, fmt.Errorf("encode document content: %w", err)
 	}

@@ -131,6 +131,13 @@ func FuzzParse(f *testing.F) {
 		reparsed, err := parser.Parse(documentType, id, encoded)
 		require.NoError(t, err)
 		require.Equal(t, string(write.Content), string(reparsed.Content))
+
+		// decodeStored uses encoding/json, so this also compares the two JSON libraries.
+		for _, source := range [][]byte{body, encoded} {
+			decoded, err := decodeStored(source)
+			require.NoError(t, err)
+			require.JSONEq(t, string(write.Content), string(decoded.Content))
+		}
 	})
 }
 

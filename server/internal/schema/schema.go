@@ -2,7 +2,6 @@
 package schema
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"maps"
@@ -11,6 +10,7 @@ import (
 	"time"
 	"unicode/utf8"
 
+	"github.com/bytedance/sonic"
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 
@@ -48,9 +48,10 @@ func newTimeValidator(layout string) func(string) error {
 }
 
 // DecodeObject parses a request body and validates it against objectSchema.
+// It uses sonic, because decoding with encoding/json is the largest cost of a write.
 func DecodeObject(body []byte, objectSchema *openapi3.Schema) (map[string]any, error) {
 	var value any
-	if !utf8.Valid(body) || json.Unmarshal(body, &value) != nil {
+	if !utf8.Valid(body) || sonic.ConfigStd.Unmarshal(body, &value) != nil {
 		return nil, apperror.NewInvalidField(bodyField, "must be valid JSON in UTF-8")
 	}
 	object, isObject := value.(map[string]any)
