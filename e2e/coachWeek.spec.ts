@@ -43,7 +43,11 @@ test('a week is planned across the calendar, the board, two sessions and a secon
     await device.openTab('Calendar');
     await page.getByRole('tab', { name: 'Week' }).tap();
     await device.tapButton('Next week');
-    await device.tapButton(/^Training, Training/);
+    // A training that starts late in the evening is listed on two days.
+    await page
+      .getByRole('button', { name: /^Training, Training/ })
+      .first()
+      .tap();
     await device.tapButton(/^Copy last session/);
     await titleField.fill('Finishing');
     await device.tapButton('Save');

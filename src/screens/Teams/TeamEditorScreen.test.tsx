@@ -108,3 +108,15 @@ test('a viewer sees the roster and no control that edits it', async () => {
   expect(screen.getByText('Ana Reis')).toBeVisible();
   expect(screen.getAllByRole('button')).toHaveLength(1);
 });
+
+test('Edit in an expired club opens Subscription', async () => {
+  const app = new TestApp();
+  app.club.expireTrial();
+  await openTeam(PLAYERS, app);
+
+  await pressButton('Edit');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Subscription' }),
+  ).toBeOnTheScreen();
+});

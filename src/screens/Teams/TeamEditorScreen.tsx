@@ -97,7 +97,7 @@ export function TeamEditorScreen({
       )}
       <Button
         isCompact
-        label="Save"
+        label={canEdit ? 'Save' : 'Edit'}
         onPress={() => guardEdit(() => saveTeam(team))}
       />
     </>
