@@ -33,7 +33,7 @@ function FlashToast({ message: flash }: { message: Flash }) {
           icon={icons[type]}
           color={type === 'danger' ? 'intensityHard' : 'accent'}
         />
-        <Text color="onNavy" style={styles.message}>
+        <Text color="onNavy" onPress={hideMessage} style={styles.message}>
           {message}
         </Text>
         {action && (
