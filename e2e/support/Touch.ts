@@ -11,6 +11,8 @@ export type TouchTarget = Point | Locator;
 const MOVE_STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
 const HOLD_DURATION_MS = 700;
+/** Chromium takes a release in motion for a fling, and then sends no click for the next tap. */
+const RELEASE_DELAY_MS = 300;
 
 /** Returns the point at the given fractions of an element's width and height. */
 export async function getPoint(
@@ -47,7 +49,7 @@ export class Touch {
 
   async hold(target: TouchTarget) {
     await this.press(target);
-    await this.page.waitForTimeout(HOLD_DURATION_MS);
+    await this.waitInPage(HOLD_DURATION_MS);
     await this.release();
   }
 
@@ -58,6 +60,8 @@ export class Touch {
 
   /** Holds until a sortable row lifts, and then drags it. */
   async holdAndDrag(start: TouchTarget, ...waypoints: TouchTarget[]) {
+    // A sortable ignores a hold until it has measured and positioned its rows.
+    await this.waitInPage(HOLD_DURATION_MS);
     await this.dragAfter(HOLD_DURATION_MS, start, waypoints);
   }
 
@@ -109,12 +113,20 @@ export class Touch {
     // Elements move during a drag, so their positions are read first.
     const points = await Promise.all(waypoints.map(resolveTarget));
     await this.press(start);
-    await this.page.waitForTimeout(holdDurationMs);
+    await this.waitInPage(holdDurationMs);
     for (const point of points) {
       await this.move(point);
     }
-    await this.page.waitForTimeout(holdDurationMs / 2);
+    await this.waitInPage(RELEASE_DELAY_MS);
     await this.release();
+  }
+
+  /** Counts from the page's next frame, so a busy page still sees the whole duration. */
+  private async waitInPage(durationMs: number) {
+    await this.page.evaluate(async delayMs => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }, durationMs);
   }
 
   private async dispatch(
