@@ -55,6 +55,7 @@ test('new match day', async ({ page, device, coach, capture }) => {
   await page.getByRole('button', { name: /^Team/ }).tap();
   await capture('team-field', ['light', 'dark']);
   await page.getByRole('radio', { name: /^U15/ }).tap();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByRole('textbox', { name: 'Opponent' }).fill('Oakwood');
   await tapButton(page, 'Pick the line-up');
   await capture('match-day-vacant');

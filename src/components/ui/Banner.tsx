@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -28,6 +29,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { background, text } = useTheme().tones[tone];
+  const { hasLargeText } = useWindowLayout();
   useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <View
@@ -35,18 +37,28 @@ export function Banner({
       style={[styles.banner, { backgroundColor: background }]}
     >
       <Glyph size={18} color={text} />
-      <Text style={[styles.message, { color: text }]}>{message}</Text>
-      {action && (
-        <Touchable
-          label={action.label}
-          onPress={() => action.onPress()}
-          style={styles.action}
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <Text
+          style={[
+            styles.message,
+            !hasLargeText && styles.content,
+            { color: text },
+          ]}
         >
-          <Text variant="subheading" align="right" style={{ color: text }}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => action.onPress()}
+            style={[styles.action, !hasLargeText && styles.inlineAction]}
+          >
+            <Text variant="subheading" align="right" style={{ color: text }}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -59,10 +71,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.button,
   },
-  message: { flex: 1, paddingVertical: spacing.md, fontSize: 14 },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  inlineAction: { maxWidth: '40%' },
+  message: { paddingVertical: spacing.md, fontSize: 14 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },

@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { EmptyDrawing } from './EmptyDrawing';
 import type { IconComponent } from './Icon';
 import { Text } from './Text';
+
+/** In a shorter window the drawing would push the action out of sight. */
+const MIN_DRAWING_WINDOW_HEIGHT = 600;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -23,9 +27,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const { height } = useWindowLayout();
   return (
     <View style={styles.container}>
-      <EmptyDrawing icon={icon} />
+      {height >= MIN_DRAWING_WINDOW_HEIGHT && <EmptyDrawing icon={icon} />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -12,7 +13,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** The current value of a setting, at the end of the row. */
+  /** The current value of a setting, at the end of the row, or under a large title. */
   value?: string;
   icon?: IconComponent;
   leading?: ReactNode;
@@ -36,6 +37,7 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps) {
   const color = isDestructive ? 'danger' : 'text';
+  const { hasLargeText } = useWindowLayout();
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -49,8 +51,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {!!value && hasLargeText && <Text color="textSecondary">{value}</Text>}
       </View>
-      {!!value && (
+      {!!value && !hasLargeText && (
         <Text color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>
