@@ -31,6 +31,7 @@ describe.each([
   ['"Name 7"', 'João Conceição 7\nZoë O’Neill-Brandt 10'],
   ['mixed punctuation', '#7 - João Conceição\nZoë O’Neill-Brandt (10)'],
   ['bullets and emoji', '• 7. João Conceição ✅\n⚽️ 10) Zoë O’Neill-Brandt'],
+  ['a code fence', '```csv\n7,João Conceição\n10,Zoë O’Neill-Brandt\n```'],
   ['a header', 'Player,No.\nJoão Conceição,7\nZoë O’Neill-Brandt,10'],
   [
     'a header typed with spaces',

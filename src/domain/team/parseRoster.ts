@@ -44,6 +44,8 @@ interface Row {
 }
 
 const DELIMITERS = ['\t', ';', '|', ','];
+/** Chat apps wrap a monospace list in these lines. */
+const CODE_FENCE_PATTERN = /^```(csv|tsv|text)?$/gm;
 const HEADING_PATTERN =
   /:$|^sep=|\b(a?fc|club|squad|roster|team|line-?up|season|players|total|coach(es)?|staff|exported|u-?\d+|under \d+|20\d\d)\b/;
 
@@ -166,7 +168,11 @@ export function parseRoster(text: string): ParsedRoster {
   const rows =
     text.length > MAX_ROSTER_TEXT_LENGTH
       ? undefined
-      : splitRows(text.replace(/\r\n?|[\u2028\u2029]/g, '\n'));
+      : splitRows(
+          text
+            .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+            .replace(CODE_FENCE_PATTERN, ''),
+        );
   if (!rows || rows.length > MAX_ROSTER_LINE_COUNT) {
     const error = `This list is too long. Paste one team at a time, in up to ${MAX_ROSTER_LINE_COUNT} lines.`;
     return { lines: [], error };
