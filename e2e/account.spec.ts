@@ -9,15 +9,10 @@ test('acceptance 1: a new account completes onboarding and has 30 days and an em
   page,
 }) => {
   await device.launch();
-  await page.getByRole('tab', { name: 'Create account' }).tap();
-  await page.getByLabel('Email', { exact: true }).fill(createEmail());
-  await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
-  await device.tapButton('Create account');
-
-  await page.getByLabel('Your name').fill('Sam Reyes');
-  await page.getByLabel('Club name').fill('Harbour Town');
-  await page.getByRole('radio', { name: 'Futsal' }).tap();
-  await device.tapButton('Start free trial');
+  await device.signUp(
+    { email: createEmail(), password: NEW_PASSWORD },
+    'Futsal',
+  );
 
   await expect(page.getByText('30 days left')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Futsal' })).toBeChecked();

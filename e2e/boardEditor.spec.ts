@@ -2,6 +2,7 @@ import { createFullBoard, createTwoPlayerBoard } from '../test/boards';
 import { BoardEditorPage } from './support/BoardEditorPage';
 import { expect, test } from './support/fixtures';
 import { installRenderCounter } from './support/renderCounter';
+import { createEmail } from './support/TestServer';
 import { getPoint, type Point } from './support/Touch';
 
 /** A carried ball is drawn beside its player, within this many points. */
@@ -161,12 +162,13 @@ test('acceptance 4: a 31st frame is blocked with a limit message', async ({
   await expect(editor.getButton('Undo')).toBeDisabled();
 });
 
-test('a two-frame exercise that is drawn, played and saved opens on a second device', async ({
+test('a new coach draws, plays and saves two frames, and opens them on a second device', async ({
   device,
-  coach,
   createDevice,
 }) => {
-  await device.launchSignedIn(coach);
+  const login = { email: createEmail(), password: 'a-brand-new-password' };
+  await device.launch();
+  await device.signUp(login, 'Football');
   const editor = await BoardEditorPage.openNew(device);
   await editor.tap({ x: 0.3, y: 0.6 });
   await editor.selectTool('Dribble');
@@ -180,7 +182,7 @@ test('a two-frame exercise that is drawn, played and saved opens on a second dev
   ).toBeVisible();
 
   const secondDevice = await createDevice();
-  await secondDevice.launchSignedIn(coach);
+  await secondDevice.launchSignedIn(login);
   const secondEditor = await BoardEditorPage.openSaved(
     secondDevice,
     'Drive inside',

@@ -8,6 +8,8 @@ async function fulfillFromNode(route: Route) {
   await route.fulfill({ response: await route.fetch() });
 }
 
+type Login = Pick<Account, 'email' | 'password'>;
+
 /** One installation of the app: a browser profile with a touch screen. */
 export class Device {
   readonly touch: Touch;
@@ -44,17 +46,29 @@ export class Device {
   }
 
   /** Launches the app, signs in on Welcome, and waits for the club's tabs. */
-  async launchSignedIn(account: Account) {
+  async launchSignedIn(account: Login) {
     await this.launch();
     await this.signIn(account);
     await this.page.getByRole('tab', { name: 'Library' }).waitFor();
   }
 
   /** Submits the sign-in form on Welcome. */
-  async signIn({ email, password }: Pick<Account, 'email' | 'password'>) {
+  async signIn({ email, password }: Login) {
     await this.page.getByLabel('Email', { exact: true }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.tapButton('Sign in');
+  }
+
+  /** Creates an account on Welcome, and completes onboarding with `sport`. */
+  async signUp({ email, password }: Login, sport: string) {
+    await this.page.getByRole('tab', { name: 'Create account' }).tap();
+    await this.page.getByLabel('Email', { exact: true }).fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.tapButton('Create account');
+    await this.page.getByLabel('Your name').fill('Sam Reyes');
+    await this.page.getByLabel('Club name').fill('Harbour Town');
+    await this.page.getByRole('radio', { name: sport }).tap();
+    await this.tapButton('Start free trial');
   }
 
   async openTab(name: 'Home' | 'Library' | 'Plans' | 'Calendar' | 'Club') {
