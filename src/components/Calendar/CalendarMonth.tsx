@@ -17,7 +17,7 @@ import { WeekLoadCard } from './WeekLoadCard';
 /** The window height from which the grid has room for event titles. */
 const MIN_TITLED_HEIGHT = 600;
 
-interface MonthViewProps extends CalendarViewProps {
+interface CalendarMonthProps extends CalendarViewProps {
   selectedDate: DateKey;
   onSelectDate: (date: DateKey) => void;
   emptyReason: EmptyReason;
@@ -33,7 +33,7 @@ export function CalendarMonth({
   selectedDate,
   onSelectDate,
   emptyReason,
-}: MonthViewProps) {
+}: CalendarMonthProps) {
   const styles = useStyles();
   const { firstDayOfWeek, formatDate } = useLocale();
   const { height, isWide, isLandscape, hasLargeText } = useWindowLayout();
