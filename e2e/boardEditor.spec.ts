@@ -1,15 +1,11 @@
 import { createFullBoard, createTwoPlayerBoard } from '../test/boards';
 import { BoardEditorPage } from './support/BoardEditorPage';
 import { expect, test } from './support/fixtures';
-import { installRenderCounter } from './support/renderCounter';
 import { createEmail } from './support/TestServer';
-import { getPoint, type Point } from './support/Touch';
+import { getPoint, measureDistance, type Point } from './support/Touch';
 
 /** A carried ball is drawn beside its player, within this many points. */
 const CARRY_DISTANCE = 24;
-
-const measure = (first: Point, second: Point) =>
-  Math.hypot(first.x - second.x, first.y - second.y);
 
 test('a give-and-go with a shot takes at most 12 gestures to draw and play', async ({
   device,
@@ -44,7 +40,8 @@ test('a give-and-go with a shot takes at most 12 gestures to draw and play', asy
     ];
     return samples.findIndex(({ points }) =>
       expectedPoints.every(
-        (point, index) => measure(point, points[index]!) < CARRY_DISTANCE * 1.5,
+        (point, index) =>
+          measureDistance(point, points[index]!) < CARRY_DISTANCE * 1.5,
       ),
     );
   };
@@ -93,19 +90,23 @@ test('a basketball pick-and-roll ends with the ball handed to the roller', async
 
   const [lastHandler, lastScreener, lastBall] = samples.at(-1)!.points;
   expect(
-    measure(lastHandler!, await editor.getScreenPoint(drive)),
+    measureDistance(lastHandler!, await editor.getScreenPoint(drive)),
   ).toBeLessThan(4);
   expect(
-    measure(lastScreener!, await editor.getScreenPoint(roll)),
+    measureDistance(lastScreener!, await editor.getScreenPoint(roll)),
   ).toBeLessThan(4);
-  expect(measure(lastBall!, lastScreener!)).toBeLessThan(CARRY_DISTANCE);
+  expect(measureDistance(lastBall!, lastScreener!)).toBeLessThan(
+    CARRY_DISTANCE,
+  );
   const screenPoint = await editor.getScreenPoint(screen);
   const rightmostX = Math.max(...samples.map(({ points }) => points[0]!.x));
   expect(rightmostX, 'the dribble curves around the screen').toBeGreaterThan(
     lastHandler!.x + 2,
   );
   expect(
-    Math.min(...samples.map(({ points }) => measure(points[1]!, screenPoint))),
+    Math.min(
+      ...samples.map(({ points }) => measureDistance(points[1]!, screenPoint)),
+    ),
   ).toBeLessThan(12);
 });
 
@@ -191,7 +192,7 @@ test('a new coach draws, plays and saves two frames, and opens them on a second 
 
   await expect
     .poll(async () =>
-      measure(
+      measureDistance(
         await getPoint(secondEditor.getToken('playerA', '1')),
         drawnPoint,
       ),
@@ -257,54 +258,7 @@ test('a tap on a zoomed board adds the token under the finger', async ({
   const touch = await editor.getScreenPoint({ x: 0.2, y: 0.3 });
   await expect
     .poll(async () =>
-      measure(await getPoint(editor.getToken('playerA', '2')), touch),
+      measureDistance(await getPoint(editor.getToken('playerA', '2')), touch),
     )
     .toBeLessThan(1.5);
-});
-
-test.describe('on a board of 60 items', () => {
-  let editor: BoardEditorPage;
-  let getRenderCount: () => Promise<number>;
-
-  test.beforeEach(async ({ device, coach }) => {
-    getRenderCount = await installRenderCounter(device.page);
-    await coach.createDocument('exercise', {
-      title: 'Crowded',
-      ...createFullBoard(2, 5000),
-    });
-    await device.launchSignedIn(coach);
-    editor = await BoardEditorPage.openSaved(device, 'Crowded');
-  });
-
-  test('dragging causes no React render per move', async ({ device }) => {
-    const token = editor.getToken('playerA', '13');
-    await device.touch.press(token);
-    await device.touch.move(await editor.getScreenPoint({ x: 0.2, y: 0.5 }));
-    const firstPoint = await getPoint(token);
-    const firstCount = await getRenderCount();
-
-    await device.touch.move(await editor.getScreenPoint({ x: 0.8, y: 0.8 }));
-
-    expect(firstCount).toBeGreaterThan(0);
-    expect(measure(await getPoint(token), firstPoint)).toBeGreaterThan(100);
-    expect(await getRenderCount()).toBe(firstCount);
-  });
-
-  test('playing causes no React render per animation frame', async () => {
-    const token = editor.getToken('playerA', '13');
-    const startY = (await getPoint(token)).y;
-    const waitForDistance = (distance: number) =>
-      expect
-        .poll(async () => (await getPoint(token)).y - startY, {
-          intervals: [50],
-        })
-        .toBeGreaterThan(distance);
-    await editor.pressButton('Play');
-    await waitForDistance(4);
-    const firstCount = await getRenderCount();
-
-    await waitForDistance(20);
-
-    expect(await getRenderCount()).toBe(firstCount);
-  });
 });

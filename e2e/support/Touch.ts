@@ -29,6 +29,10 @@ export async function getPoint(
   };
 }
 
+export function measureDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 async function resolveTarget(target: TouchTarget): Promise<Point> {
   return 'boundingBox' in target ? getPoint(target) : target;
 }
