@@ -7,7 +7,10 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -24,7 +27,8 @@ var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Open connects to url with a pool of at most maxConnections.
 func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUID)}})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		Logger:                 logger.Discard, // GORM's logger prints SQL values.
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
@@ -43,6 +47,12 @@ func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error)
 		return nil, errors.Join(fmt.Errorf("connect to database: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+// registerUUID sends a uuid.UUID in binary. Otherwise pgx formats each one, fails to encode the text, and parses it again.
+func registerUUID(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Close closes the connection pool.

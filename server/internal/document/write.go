@@ -24,14 +24,15 @@ const writeRecordLifetime = 30 * 24 * time.Hour
 
 // Service writes and pulls documents.
 type Service struct {
-	db       *gorm.DB
-	now      func() time.Time
-	notifier club.Notifier
+	db        *gorm.DB
+	now       func() time.Time
+	notifier  club.Notifier
+	predictor statePredictor
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, now func() time.Time, notifier club.Notifier) *Service {
-	return &Service{db: db, now: now, notifier: notifier}
+	return &Service{db: db, now: now, notifier: notifier, predictor: newStatePredictor()}
 }
 
 // WriteRequest is one user's write. An empty IdempotencyKey records no outcome.
@@ -45,26 +46,28 @@ type WriteRequest struct {
 type writeReport struct {
 	result          json.RawMessage
 	notifiedUserIDs []uuid.UUID
+	// committedState is nil unless the attempt committed a result.
+	committedState *clubState
 }
 
 // Write applies the write rule and returns the WriteResult JSON. It refuses an
 // ended sign-in as it does a non-member, with club.ErrMembershipRevoked.
 //
-// The first attempt reads without a lock, then commits in one statement that
-// takes the club's row lock and succeeds only if the club's revision is still
-// the one that it read. That is two round trips. If the club changed in between,
-// the second attempt holds the lock from before its read, so it cannot fail that way.
+// Every attempt applies the same rule to a writeState, then commits in one
+// statement that takes the club's row lock and succeeds only if that state is
+// true. The attempts differ in where the state comes from:
+//
+//  1. A prediction from the writer's previous write, which needs no read.
+//  2. A read without the lock.
+//  3. A read under the lock, which cannot be stale.
 func (s *Service) Write(ctx context.Context, request WriteRequest) (json.RawMessage, error) {
 	db := s.db.WithContext(ctx)
-	report, err := s.attemptWrite(db, request)
-	if errors.Is(err, errRevisionChanged) {
-		err = db.Transaction(func(tx *gorm.DB) (err error) {
-			if _, err := club.Lock(tx, request.Document.ClubID); err != nil {
-				return err
-			}
-			report, err = s.attemptWrite(tx, request)
-			return err
-		})
+	report, err := s.writeWithPrediction(db, request)
+	if errors.Is(err, errStaleState) {
+		report, err = s.writeWithRead(db, request)
+	}
+	if errors.Is(err, errStaleState) {
+		report, err = s.writeWithLock(db, request)
 	}
 	if database.IsUniqueViolation(err, "documents_pkey") {
 		return nil, errIdentityMismatch // Another club took the id at the same moment.
@@ -75,15 +78,45 @@ func (s *Service) Write(ctx context.Context, request WriteRequest) (json.RawMess
 	if report.result == nil {
 		return nil, club.ErrRoleForbidden
 	}
+	if report.committedState != nil {
+		s.predictor.recordState(request, *report.committedState)
+	}
 	s.notifier.NotifyClubChanged(request.Document.ClubID, report.notifiedUserIDs)
 	return report.result, nil
 }
 
-func (s *Service) attemptWrite(db *gorm.DB, request WriteRequest) (writeReport, error) {
+func (s *Service) writeWithPrediction(db *gorm.DB, request WriteRequest) (writeReport, error) {
+	state, isPredicted := s.predictor.predictState(request)
+	if !isPredicted {
+		return writeReport{}, errStaleState
+	}
+	report, err := s.attemptWrite(db, request, state)
+	if _, isRefusal := errors.AsType[*apperror.Error](err); isRefusal {
+		return writeReport{}, errStaleState // Only a commit verifies a prediction.
+	}
+	return report, err
+}
+
+func (s *Service) writeWithRead(db *gorm.DB, request WriteRequest) (writeReport, error) {
 	state, err := readWriteState(db, request)
 	if err != nil {
 		return writeReport{}, err
 	}
+	return s.attemptWrite(db, request, state)
+}
+
+func (s *Service) writeWithLock(db *gorm.DB, request WriteRequest) (report writeReport, err error) {
+	err = db.Transaction(func(tx *gorm.DB) error {
+		if _, err := club.Lock(tx, request.Document.ClubID); err != nil {
+			return err
+		}
+		report, err = s.writeWithRead(tx, request)
+		return err
+	})
+	return report, err
+}
+
+func (s *Service) attemptWrite(db *gorm.DB, request WriteRequest, state writeState) (writeReport, error) {
 	if state.recordedDocumentID.Valid {
 		if state.recordedDocumentID.UUID != request.Document.ID {
 			return writeReport{}, apperror.New(apperror.IdempotencyKeyReused, "the Idempotency-Key was used for another document")
@@ -103,7 +136,9 @@ func (s *Service) attemptWrite(db *gorm.DB, request WriteRequest) (writeReport, 
 	if err != nil {
 		return writeReport{}, err
 	}
-	return writeReport{result: changes.result, notifiedUserIDs: state.memberIDs}, commitWrite(db, request, state, changes, now)
+	committedState := state.applyChanges(changes)
+	report := writeReport{result: changes.result, notifiedUserIDs: state.memberIDs, committedState: &committedState}
+	return report, commitWrite(db, request, state, changes, now)
 }
 
 func planChanges(request WriteRequest, state writeState, now time.Time) (writeChanges, error) {

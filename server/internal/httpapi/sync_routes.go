@@ -22,6 +22,7 @@ func (s *server) PutDocument(c *gin.Context, documentType api.DocumentType, id a
 		return
 	}
 	writeJSONParts(c, result)
+	c.Writer.Flush() // The device's next queued write does not wait for this request's log line.
 }
 
 func (s *server) writeDocument(c *gin.Context, documentType api.DocumentType, id api.ID, idempotencyKey string) (json.RawMessage, error) {
