@@ -159,10 +159,11 @@ textarea {
 }
 
 /*
- * A covered screen keeps its layout on a phone. Under the browser stack's `display: none`,
- * a FlashList would measure every cell as 0 points high and mount all of them.
+ * On a phone a covered screen or tab keeps its layout and is not drawn. The browser's tabs
+ * draw all of them, and under its stack's `display: none` a FlashList would measure every
+ * cell as 0 points high. A selector on `[style]` would slow every animated style change.
  */
-[aria-hidden='true'][style*='display: none'] {
+[aria-hidden='true']:has([data-testid='screen']) {
   display: flex !important;
   content-visibility: hidden;
   visibility: hidden;

@@ -16,6 +16,7 @@ export function Screen({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
     <View
+      testID="screen"
       style={[
         styles.screen,
         { paddingLeft: insets.left, paddingRight: insets.right },
