@@ -18,3 +18,16 @@ test('on iOS onClose runs after the modal is unmounted, so that it can present a
   await waitFor(() => expect(titlesAtClose).toEqual([null]));
   replacedOs.restore();
 });
+
+test('a sheet that is unmounted while it closes does not call onClose', () => {
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  render(<Sheet isOpen title="Share" onClose={onClose} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  screen.unmount();
+  jest.advanceTimersByTime(1000);
+
+  expect(onClose).not.toHaveBeenCalled();
+  jest.useRealTimers();
+});

@@ -37,7 +37,16 @@ export interface SheetProps {
 }
 
 /** A bottom sheet. Its children are mounted only while it is open. */
-export function Sheet({
+export function Sheet(props: SheetProps) {
+  // A screen has several sheets, and the library's is slow to render even while it is closed.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.isOpen && !wasOpened) {
+    setWasOpened(true);
+  }
+  return wasOpened ? <MountedSheet {...props} /> : null;
+}
+
+function MountedSheet({
   isOpen,
   onClose,
   title,
@@ -69,6 +78,13 @@ export function Sheet({
     }
   }, [isOpen]);
 
+  useEffect(
+    () => () => {
+      isPresentedRef.current = false;
+    },
+    [],
+  );
+
   // A link or a notification can open another screen, which the sheet would cover.
   const navigation = useContext(NavigationContext);
   useEffect(
@@ -82,6 +98,10 @@ export function Sheet({
   );
 
   function handleClose() {
+    // The library's closing timer also fires after an unmount.
+    if (!isPresentedRef.current) {
+      return;
+    }
     isPresentedRef.current = false;
     if (Platform.OS === 'ios') {
       setTimeout(() => onCloseRef.current(), IOS_DISMISSAL_DELAY_MS);
