@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,6 +22,7 @@ import {
   EmptyState,
   Icon,
   ListRow,
+  RecyclingList,
   SearchField,
   Sheet,
   Text,
@@ -96,11 +96,9 @@ function PlanList(props: PlanListProps) {
           style={styles.search}
         />
       )}
-      <FlashList
+      <RecyclingList
         data={options.filter(option => isMatch(option.searchText))}
         keyExtractor={option => option.plan.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { plan } }) => (
           <ListRow
             role="radio"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listPlanRows } from '../../domain/planSections';
@@ -7,7 +6,12 @@ import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
-import { ADD_BUTTON_CLEARANCE, ScrollContent, Text } from '../ui';
+import {
+  ADD_BUTTON_CLEARANCE,
+  RecyclingList,
+  ScrollContent,
+  Text,
+} from '../ui';
 
 const CELL_PADDING = 6;
 
@@ -41,7 +45,7 @@ export function PlanList<Plan extends { id: string; date: DateKey }>({
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       key={columnCount}
       data={rows}
       numColumns={columnCount}
@@ -68,8 +72,6 @@ export function PlanList<Plan extends { id: string; date: DateKey }>({
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +17,15 @@ import { useToday } from '../../hooks/useToday';
 import { showFlash } from '../../services/flashMessage';
 import { spacing } from '../../theme';
 import { DateTile } from '../Plans/DateTile';
-import { Button, Icon, ListRow, SearchField, Sheet, Text } from '../ui';
+import {
+  Button,
+  Icon,
+  ListRow,
+  RecyclingList,
+  SearchField,
+  Sheet,
+  Text,
+} from '../ui';
 import { useSessionSearch } from './useSessionSearch';
 
 interface SessionChoicesProps {
@@ -69,12 +76,10 @@ function SessionChoices({ exerciseId, onChoose }: SessionChoicesProps) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <RecyclingList
         data={sessions}
         keyExtractor={session => session.id}
         renderItem={({ item }) => renderSession(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text color="textSecondary" align="center" style={styles.empty}>
             {query === ''

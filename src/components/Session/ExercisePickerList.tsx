@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useMemo, useState } from 'react';
@@ -13,7 +12,14 @@ import { listTags } from '../../domain/exercise/tags';
 import { sortByKey } from '../../domain/sorting';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
 import { spacing } from '../../theme';
-import { Chip, ChipRow, EmptyState, SearchField, SportChips } from '../ui';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  RecyclingList,
+  SearchField,
+  SportChips,
+} from '../ui';
 import { ExercisePickerRow } from './ExercisePickerRow';
 
 const KINDS: Exercise['kind'][] = ['exercise', 'setPiece'];
@@ -116,7 +122,7 @@ export function ExercisePickerList({
         onChangeText={query => updateFilter({ query })}
         style={styles.search}
       />
-      <FlashList
+      <RecyclingList
         data={exercises}
         keyExtractor={exercise => exercise.id}
         renderItem={({ item }) => (
@@ -140,8 +146,6 @@ export function ExercisePickerList({
             }}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />
     </>

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
 import { spacing } from '../../theme';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { RecyclingList } from './RecyclingList';
 
 interface CardGridProps<Item> {
   items: readonly Item[];
@@ -41,7 +42,7 @@ export function CardGrid<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       numColumns={columnCount}
@@ -51,9 +52,7 @@ export function CardGrid<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -23,6 +23,7 @@ export * from './MenuSheet';
 export * from './MissingDocument';
 export * from './PickerField';
 export * from './PlainTextInput';
+export * from './RecyclingList';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScrollContent';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeletedCard } from '../../components/Sync/DeletedCard';
 import {
   EmptyState,
+  RecyclingList,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -46,7 +46,7 @@ export function RecentlyDeletedScreen() {
         )}
       </ScreenHeader>
       {matches.length > 0 ? (
-        <FlashList
+        <RecyclingList
           key={columnCount}
           data={matches}
           numColumns={columnCount}
@@ -56,8 +56,6 @@ export function RecentlyDeletedScreen() {
               <DeletedCard summary={item} />
             </View>
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{
             padding: spacing.md,
