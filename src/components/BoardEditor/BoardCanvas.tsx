@@ -13,6 +13,7 @@ import { getSurfaceGeometry, type Point } from '../../domain/surfaces/geometry';
 import { createViewport, type Size } from '../../domain/surfaces/viewport';
 import { formatCount } from '../../domain/text';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { showFlash } from '../../services/flashMessage';
 import { PlaybackScene } from '../BoardPlayer/PlaybackScene';
 import { SurfaceLayer } from '../BoardPlayer/ShapeLayer';
@@ -22,7 +23,6 @@ import { EmptyBoardHint } from './EmptyBoardHint';
 import type { BoardEditor } from './useBoardEditor';
 import { useCamera } from './useCamera';
 import { DRAG_ACTIVATION_DISTANCE, useDragGesture } from './useDragGesture';
-import { useStableCallback } from './useStableCallback';
 
 const MAX_TAP_DURATION_MS = 2000;
 const BOARD_ACTIONS = [{ name: 'add', label: 'Add at the centre' }];

@@ -3,6 +3,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { listTools, type Tool } from '../../domain/boardInput/tools';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { ThemeProvider } from '../../theme';
 import { Button, IconButton } from '../ui';
 import { BoardCanvas } from './BoardCanvas';
@@ -14,7 +15,6 @@ import { FrameStrip } from './FrameStrip';
 import { Toolbar } from './Toolbar';
 import type { BoardEditor } from './useBoardEditor';
 import { useEditorPlayback } from './useEditorPlayback';
-import { useStableCallback } from './useStableCallback';
 
 interface BoardWorkspaceProps {
   editor: BoardEditor;

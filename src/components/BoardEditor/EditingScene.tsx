@@ -17,6 +17,7 @@ import type { BoardItem, Frame } from '../../domain/documents/types';
 import { sortItemsByLayer } from '../../domain/shapes/frameShapes';
 import { projectLine } from '../../domain/shapes/lineShapes';
 import { projectPoint, type Viewport } from '../../domain/surfaces/viewport';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { layerStyles, LineLayer } from '../BoardPlayer/ShapeLayer';
 import { DragOverlay } from './DragOverlay';
@@ -25,7 +26,6 @@ import { LINE_ACTIONS, performItemAction } from './itemActions';
 import { LiveLine } from './LiveLine';
 import { PreviousFrameLayer } from './PreviousFrameLayer';
 import type { BoardEditor } from './useBoardEditor';
-import { useStableCallback } from './useStableCallback';
 
 /** The lines that change shape during `drag`: the dragged line, or those with an end on the dragged token. */
 function listDraggedLines(frame: Frame, drag: Drag | undefined) {

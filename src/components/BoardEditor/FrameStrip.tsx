@@ -5,6 +5,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { addFrame, moveFrame } from '../../domain/board/frameEdits';
 import type { Frame } from '../../domain/documents/types';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createThemedStyles, spacing } from '../../theme';
 import { PlayButton } from '../BoardPlayer/PlaybackControls';
 import type { Playback } from '../BoardPlayer/usePlayback';
@@ -12,11 +13,11 @@ import { IconButton } from '../ui';
 import { FRAME_TILE_PITCH, FRAME_TILE_SIZE, FrameTile } from './FrameTile';
 import { PlayingFrameMarker } from './PlayingFrameMarker';
 import type { BoardEditor } from './useBoardEditor';
-import { useStableCallback } from './useStableCallback';
 
 /** Long enough that a slow tap still selects the frame. */
 const DRAG_HOLD_MS = 350;
 const PLAY_BUTTON_SIZE = 48;
+const INITIAL_TILE_COUNT = 5;
 
 interface FrameStripProps {
   editor: BoardEditor;
@@ -37,7 +38,11 @@ export function FrameStrip({
   const styles = useStyles();
   const { board, frameIndex } = editor;
   // An edit can redraw every later thumbnail, which must not delay the board itself.
-  const { sport, surface, frames } = useDeferredValue(board);
+  // For the same reason the editor opens with the first tiles only.
+  const { sport, surface, frames } = useDeferredValue(board, {
+    ...board,
+    frames: board.frames.slice(0, INITIAL_TILE_COUNT),
+  });
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   // Frames have no id, so the tiles take new keys after each drag to match their new indexes.
   const [dragCount, setDragCount] = useState(0);

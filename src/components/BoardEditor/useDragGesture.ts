@@ -9,7 +9,7 @@ import {
   type Drag,
   type DragContext,
 } from '../../domain/boardInput/drag';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 /** A touch that moves less than this many points is a tap. */
 export const DRAG_ACTIVATION_DISTANCE = 8;

@@ -1,18 +1,18 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { listWeekDates } from '../../domain/calendar/dates';
-import { getPageStart } from '../../domain/calendar/pages';
+import { getPageStart, isSameMonth } from '../../domain/calendar/pages';
 import type { DateKey } from '../../domain/time';
 import { useCalendarDays } from '../../hooks/useCalendarDays';
 import { useLocale } from '../../hooks/useLocale';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from '../../theme';
-import { ADD_BUTTON_CLEARANCE, Columns, Text } from '../ui';
+import { createThemedStyles, spacing } from '../../theme';
 import type { CalendarViewProps } from './calendarViewProps';
-import { DayAgenda, type EmptyReason } from './DayAgenda';
+import type { EmptyReason } from './DayAgenda';
+import { MonthDetails } from './MonthDetails';
 import { MonthGrid } from './MonthGrid';
 import { Pager } from './Pager';
-import { WeekLoadCard } from './WeekLoadCard';
+import { WeekdayRow } from './WeekdayRow';
 
 /** The window height from which the grid has room for event titles. */
 const MIN_TITLED_HEIGHT = 600;
@@ -35,9 +35,9 @@ export function CalendarMonth({
   emptyReason,
 }: CalendarMonthProps) {
   const styles = useStyles();
-  const { firstDayOfWeek, formatDate } = useLocale();
+  const { firstDayOfWeek } = useLocale();
   const { height, isWide, isLandscape, hasLargeText } = useWindowLayout();
-  // The grid answers a tap or a swipe before the agenda and the load render.
+  // A tap marks its day, and a swipe changes the title, before the rest renders.
   const agendaDate = useDeferredValue(selectedDate);
   const weekDates = useMemo(
     () => listWeekDates(agendaDate, firstDayOfWeek),
@@ -45,59 +45,47 @@ export function CalendarMonth({
   );
   const weekDays = useCalendarDays(schedule, weekDates);
   const isSideBySide = isWide && isLandscape;
-
-  const agenda = (
-    <DayAgenda
-      date={agendaDate}
-      events={weekDays.find(day => day.date === agendaDate)?.events ?? []}
-      emptyReason={emptyReason}
-      onAddEvent={onAddEvent}
-    />
+  const markedDate = isSameMonth(selectedDate, agendaDate)
+    ? selectedDate
+    : agendaDate;
+  const hasTitles = isWide && height >= MIN_TITLED_HEIGHT && !hasLargeText;
+  const renderMonth = useCallback(
+    (index: number) => {
+      const monthStart = getPageStart('month', index, firstDayOfWeek);
+      return (
+        <MonthGrid
+          monthStart={monthStart}
+          schedule={schedule}
+          today={today}
+          selectedDate={
+            isSameMonth(markedDate, monthStart) ? markedDate : undefined
+          }
+          hasTitles={hasTitles}
+          onSelect={onSelectDate}
+        />
+      );
+    },
+    [firstDayOfWeek, hasTitles, markedDate, onSelectDate, schedule, today],
   );
-  const load = <WeekLoadCard days={weekDays} today={today} />;
 
   return (
     <View style={isSideBySide && styles.sideBySide}>
       <View style={[styles.panel, isSideBySide && styles.widePanel]}>
-        <View aria-hidden style={styles.weekdays}>
-          {weekDates.map((date, index) => (
-            <Text
-              key={index}
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.weekday}
-            >
-              {formatDate(date, isWide ? 'weekday' : 'weekdayInitial')}
-            </Text>
-          ))}
-        </View>
+        <WeekdayRow dates={weekDates} />
         <Pager
           pageIndex={pageIndex}
           onPageIndexChange={onPageIndexChange}
-          renderPage={index => (
-            <MonthGrid
-              monthStart={getPageStart('month', index, firstDayOfWeek)}
-              schedule={schedule}
-              today={today}
-              selectedDate={index === pageIndex ? selectedDate : undefined}
-              hasTitles={isWide && height >= MIN_TITLED_HEIGHT && !hasLargeText}
-              onSelect={onSelectDate}
-            />
-          )}
+          renderPage={renderMonth}
         />
       </View>
-      {isSideBySide ? (
-        <View style={[styles.details, styles.sideDetails]}>
-          {agenda}
-          {load}
-        </View>
-      ) : (
-        <View style={styles.details}>
-          <Columns first={agenda} second={load} />
-        </View>
-      )}
+      <MonthDetails
+        date={agendaDate}
+        weekDays={weekDays}
+        today={today}
+        emptyReason={emptyReason}
+        isSideBySide={isSideBySide}
+        onAddEvent={onAddEvent}
+      />
     </View>
   );
 }
@@ -106,12 +94,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sideBySide: { flexGrow: 1, flexDirection: 'row' },
   panel: { paddingBottom: spacing.xs, backgroundColor: colors.surface },
   widePanel: { flex: 5 },
-  weekdays: { flexDirection: 'row', padding: spacing.xs },
-  weekday: { flex: 1 },
-  details: {
-    gap: spacing.lg,
-    padding: spacing.lg,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
-  sideDetails: { flex: 3 },
 }));

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   describeFilter,
@@ -21,7 +21,7 @@ interface CalendarToolbarProps {
   onToday: () => void;
 }
 
-export function CalendarToolbar({
+export const CalendarToolbar = memo(function CalendarToolbar({
   view,
   filter,
   onFilterChange,
@@ -60,7 +60,7 @@ export function CalendarToolbar({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: {

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK, listDates } from '../../domain/calendar/dates';
 import { getPageStart } from '../../domain/calendar/pages';
@@ -17,19 +17,27 @@ import { WeekLoadCard } from './WeekLoadCard';
 export function CalendarWeek({
   pageIndex,
   onPageIndexChange,
-  ...pageProps
+  schedule,
+  today,
+  onAddEvent,
 }: CalendarViewProps) {
   const { firstDayOfWeek } = useLocale();
+  const renderWeek = useCallback(
+    (index: number) => (
+      <WeekPage
+        weekStart={getPageStart('week', index, firstDayOfWeek)}
+        schedule={schedule}
+        today={today}
+        onAddEvent={onAddEvent}
+      />
+    ),
+    [firstDayOfWeek, onAddEvent, schedule, today],
+  );
   return (
     <Pager
       pageIndex={pageIndex}
       onPageIndexChange={onPageIndexChange}
-      renderPage={index => (
-        <WeekPage
-          weekStart={getPageStart('week', index, firstDayOfWeek)}
-          {...pageProps}
-        />
-      )}
+      renderPage={renderWeek}
     />
   );
 }

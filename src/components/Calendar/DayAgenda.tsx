@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { memo } from 'react';
 import type { DayEvent } from '../../domain/calendar/schedule';
 import { formatCount } from '../../domain/text';
 import type { DateKey } from '../../domain/time';
@@ -18,7 +17,7 @@ interface DayAgendaProps {
   onAddEvent?: (date: DateKey) => void;
 }
 
-export const DayAgenda = memo(function DayAgenda({
+export function DayAgenda({
   date,
   events,
   emptyReason,
@@ -64,4 +63,4 @@ export const DayAgenda = memo(function DayAgenda({
       />
     </Section>
   );
-});
+}

@@ -69,8 +69,8 @@ export const DayCell = memo(function DayCell({
       ) : (
         events.length > 0 && (
           <View style={[styles.dots, isOutsideMonth && styles.faded]}>
-            {events.slice(0, MAX_DOT_COUNT).map(({ event }) => (
-              <View key={event.id} style={[styles.dot, styles[event.type]]} />
+            {events.slice(0, MAX_DOT_COUNT).map(({ event }, index) => (
+              <View key={index} style={[styles.dot, styles[event.type]]} />
             ))}
           </View>
         )

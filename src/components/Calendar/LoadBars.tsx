@@ -20,8 +20,8 @@ export function LoadBars({ days, maxLoad, maxHeight }: LoadBarsProps) {
     Math.max((load / maxLoad) * maxHeight, MIN_BAR_HEIGHT);
   return (
     <View style={styles.days}>
-      {days.map(({ date, plannedLoad, hasGame }) => (
-        <View key={date} style={styles.day}>
+      {days.map(({ plannedLoad, hasGame }, index) => (
+        <View key={index} style={styles.day}>
           {hasGame && (
             <Icon icon={EVENT_TYPE_ICONS.game} size={18} color="game" />
           )}

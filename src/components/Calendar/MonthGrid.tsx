@@ -39,9 +39,9 @@ export const MonthGrid = memo(function MonthGrid({
     <View role="radiogroup" style={styles.grid}>
       {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
-          {week.map(day => (
+          {week.map((day, column) => (
             <DayCell
-              key={day.date}
+              key={column}
               day={day}
               isSelected={day.date === selectedDate}
               isToday={day.date === today}

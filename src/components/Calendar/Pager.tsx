@@ -1,4 +1,10 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,16 +17,24 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const ACTIVATION_DISTANCE = 14;
 const TURN_DISTANCE = 60;
 /** A release counts as this much further travel at its velocity. */
 const PROJECTION_SECONDS = 0.15;
+const SLOT_COUNT = 3;
+
+/** The page that leaves one end passes its views on to the page that joins the other. */
+function getSlotIndex(pageIndex: number): number {
+  return ((pageIndex % SLOT_COUNT) + SLOT_COUNT) % SLOT_COUNT;
+}
 
 interface PagerProps {
   pageIndex: number;
   onPageIndexChange: (pageIndex: number) => void;
+  /** While it keeps its identity, a turn does not render the pages again at once. */
   renderPage: (pageIndex: number) => ReactNode;
 }
 
@@ -34,65 +48,85 @@ export function Pager({
   const width = size?.width ?? 0;
   /** The page index at the left edge, fractional while the pages move. */
   const position = useSharedValue(pageIndex);
+  /** The page at which `position` comes to rest. A swipe changes it before React renders. */
+  const restingIndex = useSharedValue(pageIndex);
+  const reportTurn = useStableCallback(onPageIndexChange);
 
   useEffect(() => {
-    position.set(clamp(position.get(), pageIndex - 1, pageIndex + 1));
-    position.set(withTiming(pageIndex, SLIDE_TIMING));
-  }, [pageIndex, position]);
+    if (restingIndex.get() !== pageIndex) {
+      restingIndex.set(pageIndex);
+      position.set(clamp(position.get(), pageIndex - 1, pageIndex + 1));
+      position.set(withTiming(pageIndex, SLIDE_TIMING));
+    }
+  }, [pageIndex, position, restingIndex]);
 
-  const pan = Gesture.Pan()
-    .withTestId('calendar-swipe')
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => {
-      position.set(pageIndex - clamp(translationX / Math.max(width, 1), -1, 1));
-    })
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
-      const travel = translationX + velocityX * PROJECTION_SECONDS;
-      const isTurned =
-        isCompleted && travel * Math.sign(translationX) > TURN_DISTANCE;
-      const targetIndex = pageIndex - (isTurned ? Math.sign(translationX) : 0);
-      position.set(withTiming(targetIndex, SLIDE_TIMING));
-      if (isTurned) {
-        scheduleOnRN(onPageIndexChange, targetIndex);
-      }
-    });
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('calendar-swipe')
+        .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onUpdate(({ translationX }) => {
+          position.set(
+            restingIndex.get() -
+              clamp(translationX / Math.max(width, 1), -1, 1),
+          );
+        })
+        .onEnd(({ translationX, velocityX }, isCompleted) => {
+          const travel = translationX + velocityX * PROJECTION_SECONDS;
+          const isTurned =
+            isCompleted && travel * Math.sign(translationX) > TURN_DISTANCE;
+          const targetIndex =
+            restingIndex.get() - (isTurned ? Math.sign(translationX) : 0);
+          restingIndex.set(targetIndex);
+          position.set(withTiming(targetIndex, SLIDE_TIMING));
+          if (isTurned) {
+            scheduleOnRN(reportTurn, targetIndex);
+          }
+        }),
+    [position, reportTurn, restingIndex, width],
+  );
 
-  // The pages beside the current one render later, so they do not hold up a turn.
+  // A turn to an adjacent page renders no page at once, since that one is already there.
   const centerIndex = useDeferredValue(size && pageIndex);
-  const preparedIndexes =
-    centerIndex === undefined
-      ? []
-      : [centerIndex - 1, centerIndex, centerIndex + 1];
-  const indexes = [...new Set([...preparedIndexes, pageIndex])];
+  const isPrepared =
+    centerIndex !== undefined && Math.abs(pageIndex - centerIndex) <= 1;
+  const currentIndex = isPrepared ? centerIndex : pageIndex;
+  const indexes = isPrepared
+    ? [centerIndex - 1, centerIndex, centerIndex + 1]
+    : [pageIndex];
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} onLayout={onLayout} style={styles.pager}>
         {indexes.map(index => (
           <Page
-            key={index}
+            key={getSlotIndex(index)}
             index={index}
-            isCurrent={index === pageIndex}
+            isCurrent={index === currentIndex}
             position={position}
             width={width}
-          >
-            {renderPage(index)}
-          </Page>
+            renderPage={renderPage}
+          />
         ))}
       </View>
     </GestureDetector>
   );
 }
 
-interface PageProps {
+interface PageProps extends Pick<PagerProps, 'renderPage'> {
   index: number;
   isCurrent: boolean;
   position: SharedValue<number>;
   width: number;
-  children: ReactNode;
 }
 
-function Page({ index, isCurrent, position, width, children }: PageProps) {
+const Page = memo(function Page({
+  index,
+  isCurrent,
+  position,
+  width,
+  renderPage,
+}: PageProps) {
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * width }],
   }));
@@ -101,10 +135,10 @@ function Page({ index, isCurrent, position, width, children }: PageProps) {
       aria-hidden={!isCurrent}
       style={[!isCurrent && styles.neighbour, slideStyle]}
     >
-      {children}
+      {renderPage(index)}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pager: { flexGrow: 1, overflow: 'hidden' },

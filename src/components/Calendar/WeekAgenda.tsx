@@ -19,8 +19,8 @@ export function WeekAgenda({ days, today, onAddEvent }: WeekDaysProps) {
   const styles = useStyles();
   return (
     <Column gap="sm">
-      {days.map(({ date, events }) => (
-        <View key={date} style={styles.day}>
+      {days.map(({ date, events }, index) => (
+        <View key={index} style={styles.day}>
           <DayHeading date={date} isToday={date === today} />
           <View style={styles.events}>
             {events.length > 0 ? (

@@ -69,9 +69,9 @@ export const WeekLoadCard = memo(function WeekLoadCard({
           </View>
         ))}
         <View aria-hidden style={[styles.axis, hasNameColumn && styles.indent]}>
-          {dates.map(date => (
+          {dates.map((date, index) => (
             <Text
-              key={date}
+              key={index}
               variant={date === today ? 'captionBold' : 'caption'}
               color={date === today ? 'text' : 'textSecondary'}
               align="center"

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -22,7 +23,11 @@ interface AddButtonProps {
 }
 
 /** The main action of a tab, floating at the bottom right of its `Screen`. */
-export function AddButton({ label, onPress, isIconOnly }: AddButtonProps) {
+export const AddButton = memo(function AddButton({
+  label,
+  onPress,
+  isIconOnly,
+}: AddButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -42,7 +47,7 @@ export function AddButton({ label, onPress, isIconOnly }: AddButtonProps) {
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {

@@ -6,6 +6,7 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_MINUTE = 60_000;
 
+const MONTHS_PER_YEAR = 12;
 const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 // A DateKey has no time zone, so the arithmetic below runs in UTC, where all days
@@ -20,6 +21,20 @@ export function addDays(date: DateKey, dayCount: number): DateKey {
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: DateKey, to: DateKey): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+/** The first date of the month that is `monthOffset` months after that of `date`. */
+export function getMonthStart(date: DateKey, monthOffset: number): DateKey {
+  const start = new Date(date);
+  start.setUTCMonth(start.getUTCMonth() + monthOffset, 1);
+  return start.toISOString().slice(0, DATE_KEY_FORMAT.length);
+}
+
+/** Counts the month boundaries from `from` to `to`. */
+export function countMonthsBetween(from: DateKey, to: DateKey): number {
+  const getMonthNumber = (date: Date) =>
+    date.getUTCFullYear() * MONTHS_PER_YEAR + date.getUTCMonth();
+  return getMonthNumber(new Date(to)) - getMonthNumber(new Date(from));
 }
 
 /** 0 is Sunday. */

@@ -1,9 +1,10 @@
-import moment from 'moment';
-import { DATE_KEY_FORMAT, type DateKey } from '../time';
+import type { DateKey } from '../time';
 import {
   addDays,
   countDaysBetween,
+  countMonthsBetween,
   DAYS_PER_WEEK,
+  getMonthStart,
   getWeekStart,
   listDates,
 } from './dates';
@@ -20,7 +21,7 @@ export function getPageIndex(
   firstDayOfWeek: number,
 ): number {
   if (view === 'month') {
-    return moment.utc(date).startOf('month').diff(moment.utc(ORIGIN_DATE), 'M');
+    return countMonthsBetween(ORIGIN_DATE, date);
   }
   const origin = getWeekStart(ORIGIN_DATE, firstDayOfWeek);
   return Math.floor(countDaysBetween(origin, date) / DAYS_PER_WEEK);
@@ -33,7 +34,7 @@ export function getPageStart(
   firstDayOfWeek: number,
 ): DateKey {
   if (view === 'month') {
-    return moment.utc(ORIGIN_DATE).add(pageIndex, 'M').format(DATE_KEY_FORMAT);
+    return getMonthStart(ORIGIN_DATE, pageIndex);
   }
   const origin = getWeekStart(ORIGIN_DATE, firstDayOfWeek);
   return addDays(origin, pageIndex * DAYS_PER_WEEK);
@@ -45,9 +46,7 @@ export function listMonthGridDates(
   firstDayOfWeek: number,
 ): DateKey[] {
   const gridStart = getWeekStart(monthStart, firstDayOfWeek);
-  const dayCount =
-    countDaysBetween(gridStart, monthStart) +
-    moment.utc(monthStart).daysInMonth();
+  const dayCount = countDaysBetween(gridStart, getMonthStart(monthStart, 1));
   return listDates(
     gridStart,
     Math.ceil(dayCount / DAYS_PER_WEEK) * DAYS_PER_WEEK,

@@ -72,6 +72,29 @@ test('a swipe to the left shows the next month', async () => {
   expect(await screen.findByText(/^Feb(ruary)? 2027$/)).toBeVisible();
 });
 
+test('two swipes before a render turn two months', async () => {
+  await openCalendar(new TestApp());
+  const gesture = getByGestureTestId('calendar-swipe');
+  const events = [{ translationX: 0 }, { translationX: -200 }];
+
+  await act(async () => {
+    fireGestureHandler(gesture, events);
+    fireGestureHandler(gesture, events);
+  });
+
+  expect(await screen.findByText(/^Mar(ch)? 2027$/)).toBeVisible();
+});
+
+test('after a swipe the first day of the new month is selected', async () => {
+  await openCalendar(new TestApp());
+
+  await swipe(-200);
+
+  expect(
+    await screen.findByRole('radio', { checked: true }),
+  ).toHaveAccessibleName(/1 February|February 1\b/);
+});
+
 test('a short swipe keeps the month', async () => {
   await openCalendar(new TestApp());
 

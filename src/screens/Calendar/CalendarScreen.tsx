@@ -23,6 +23,7 @@ import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
 import { useEventTeamResolver } from '../../hooks/useEventTeam';
 import { useLocale } from '../../hooks/useLocale';
 import { usePreference } from '../../hooks/usePreference';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { TabParameters } from '../../navigators/routeParameters';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
@@ -59,6 +60,26 @@ function ClubCalendar({ route }: CalendarScreenProps) {
     [fullSchedule, filter, getTeam],
   );
 
+  // The header's controls keep their props, so a swipe renders only the title at once.
+  const turnPage = useStableCallback((offset: number) =>
+    position.goToPage(position.pageIndex + offset),
+  );
+  const goToToday = useStableCallback(position.goToToday);
+  const addSelectedEvent = useStableCallback(() =>
+    addEvent?.(position.selectedDate),
+  );
+  const viewControl = useMemo(
+    () => (
+      <SegmentedControl
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={setView}
+        style={styles.viewControl}
+      />
+    ),
+    [view, setView],
+  );
+
   // A narrow header has no room for "September 2027".
   const title =
     width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_LONG_TITLE_WIDTH
@@ -74,23 +95,13 @@ function ClubCalendar({ route }: CalendarScreenProps) {
 
   return (
     <Screen>
-      <TabHeader
-        title={title}
-        actions={
-          <SegmentedControl
-            options={VIEW_OPTIONS}
-            value={view}
-            onChange={setView}
-            style={styles.viewControl}
-          />
-        }
-      >
+      <TabHeader title={title} actions={viewControl}>
         <CalendarToolbar
           view={view}
           filter={filter}
           onFilterChange={setFilter}
-          onTurnPage={offset => position.goToPage(position.pageIndex + offset)}
-          onToday={position.goToToday}
+          onTurnPage={turnPage}
+          onToday={goToToday}
         />
       </TabHeader>
       <ScrollView key={view} contentContainerStyle={styles.content}>
@@ -109,11 +120,7 @@ function ClubCalendar({ route }: CalendarScreenProps) {
         )}
       </ScrollView>
       {addEvent && (
-        <AddButton
-          label="New event"
-          isIconOnly
-          onPress={() => addEvent(position.selectedDate)}
-        />
+        <AddButton label="New event" isIconOnly onPress={addSelectedEvent} />
       )}
     </Screen>
   );
