@@ -5,11 +5,15 @@ import {
   buildBoardDrawing,
   type BoardDrawingOptions,
 } from '../../domain/shapes/boardDrawing';
+import { mergeShapes } from '../../domain/shapes/mergeShapes';
 import { getSurfacePalette } from '../../domain/shapes/palette';
 import { getSurfaceKind } from '../../domain/surfaces/geometry';
 import type { Size } from '../../domain/surfaces/viewport';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { ShapeCanvas } from './ShapeCanvas';
+
+/** Up to this width, the order in which shapes overlap cannot be seen. */
+const MAX_MERGED_WIDTH = 100;
 
 type DrawingProps = Board &
   Size &
@@ -23,9 +27,17 @@ const BoardDrawing = memo(function BoardDrawing({
   crop,
   ...board
 }: DrawingProps) {
+  const { size, shapes } = buildBoardDrawing(
+    board,
+    { width, height },
+    { frameIndex, crop },
+  );
+  const isMergeable =
+    width <= MAX_MERGED_WIDTH && shapes.every(({ kind }) => kind !== 'text');
   return (
     <ShapeCanvas
-      {...buildBoardDrawing(board, { width, height }, { frameIndex, crop })}
+      size={size}
+      shapes={isMergeable ? mergeShapes(shapes) : shapes}
     />
   );
 });

@@ -22,7 +22,7 @@ const SORT_OPTIONS: { value: ExerciseSort; label: string }[] = [
 ];
 
 function TagChips({ view }: { view: LibraryView }) {
-  const { tags: selectedTags = [], sport } = view.filter;
+  const { tags: selectedTags = [], sport } = view.facetFilter.facets;
   const availableTags = listTags(
     view.allExercises.filter(exercise => !sport || exercise.sport === sport),
   ).slice(0, MAX_LISTED_TAG_COUNT);
@@ -42,7 +42,7 @@ function TagChips({ view }: { view: LibraryView }) {
           role="checkbox"
           label={tag}
           isSelected={selectedTags.includes(tag)}
-          onPress={() => view.toggleTag(tag)}
+          onPress={() => view.facetFilter.toggleTag(tag)}
         />
       ))}
     </Row>

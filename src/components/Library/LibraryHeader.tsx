@@ -1,43 +1,55 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { Sport } from '../../domain/documents/types';
 import { useActiveSport } from '../../hooks/useActiveSport';
 import { SyncStatusBadge } from '../Sync/SyncStatusBadge';
 import { IconButton, Row, SearchField, SportChips, TabHeader } from '../ui';
 import { LibraryFilterSheet } from './LibraryFilterSheet';
-import type { LibraryView } from './useLibraryView';
+import type { FacetFilter, LibraryView } from './useLibraryView';
 
-export function LibraryHeader({ view }: { view: LibraryView }) {
-  const { filter, updateFilter } = view;
+const SYNC_BADGE = <SyncStatusBadge />;
+
+const LibrarySportChips = memo(function LibrarySportChips({
+  facetFilter,
+}: {
+  facetFilter: FacetFilter;
+}) {
   const [, setActiveSport] = useActiveSport();
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
   function selectSport(sport: Sport) {
-    updateFilter({ sport });
+    facetFilter.update({ sport });
     setActiveSport(sport);
   }
 
   return (
-    <TabHeader title="Library" actions={<SyncStatusBadge />}>
+    <SportChips
+      value={facetFilter.facets.sport}
+      onChange={selectSport}
+      onSelectAll={() => facetFilter.update({ sport: undefined })}
+    />
+  );
+});
+
+export function LibraryHeader({ view }: { view: LibraryView }) {
+  const { facetFilter } = view;
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  return (
+    <TabHeader title="Library" actions={SYNC_BADGE}>
       <Row>
         <SearchField
           placeholder="Search title, tag or objective"
-          value={filter.query ?? ''}
-          onChangeText={query => updateFilter({ query })}
+          value={view.query}
+          onChangeText={view.setQuery}
           style={{ flex: 1 }}
         />
         <IconButton
           label="Sort and filter"
           icon={SlidersHorizontal}
-          variant={filter.tags?.length ? 'primary' : 'outlined'}
+          variant={facetFilter.facets.tags?.length ? 'primary' : 'outlined'}
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </Row>
-      <SportChips
-        value={filter.sport}
-        onChange={selectSport}
-        onSelectAll={() => updateFilter({ sport: undefined })}
-      />
+      <LibrarySportChips facetFilter={facetFilter} />
       <LibraryFilterSheet
         isOpen={isFilterSheetOpen}
         onClose={() => setIsFilterSheetOpen(false)}

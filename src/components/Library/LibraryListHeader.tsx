@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { ResumeDraftBanner } from '../Exercise/ResumeDraftBanner';
 import { Chip, ChipRow, Column, SegmentedControl } from '../ui';
-import type { LibraryView } from './useLibraryView';
+import type { FacetFilter } from './useLibraryView';
 
 const KIND_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -9,18 +10,26 @@ const KIND_OPTIONS = [
   { value: 'setPiece', label: 'Set pieces' },
 ] as const;
 
+interface LibraryListHeaderProps {
+  facetFilter: FacetFilter;
+  hasExercises: boolean;
+}
+
 /** What scrolls away with the cards: the category switch and the chosen tags. */
-export function LibraryListHeader({ view }: { view: LibraryView }) {
-  const { kind = 'all', tags = [] } = view.filter;
+export const LibraryListHeader = memo(function LibraryListHeader({
+  facetFilter,
+  hasExercises,
+}: LibraryListHeaderProps) {
+  const { kind = 'all', tags = [] } = facetFilter.facets;
   return (
     <Column gap="sm">
       <ResumeDraftBanner />
-      {view.allExercises.length > 0 && (
+      {hasExercises && (
         <SegmentedControl
           options={KIND_OPTIONS}
           value={kind}
           onChange={value =>
-            view.updateFilter({ kind: value === 'all' ? undefined : value })
+            facetFilter.update({ kind: value === 'all' ? undefined : value })
           }
         />
       )}
@@ -32,11 +41,11 @@ export function LibraryListHeader({ view }: { view: LibraryView }) {
               label={tag}
               accessibilityLabel={`Remove filter ${tag}`}
               trailingIcon={X}
-              onPress={() => view.toggleTag(tag)}
+              onPress={() => facetFilter.toggleTag(tag)}
             />
           ))}
         </ChipRow>
       )}
     </Column>
   );
-}
+});

@@ -7,13 +7,38 @@ import { sortExercises } from '../../domain/exercise/sortExercises';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
 import { usePreference } from '../../hooks/usePreference';
 
-/** The library's filter and sort, and the exercises that they leave. */
+type Facets = Omit<ExerciseFilter, 'query'>;
+
+/** The sport, category and tags. The result keeps its identity while the coach types. */
+function useFacetFilter() {
+  const [facets, setFacets] = useState<Facets>({});
+  return useMemo(() => {
+    const { tags = [] } = facets;
+    const update = (changes: Facets) =>
+      setFacets(current => ({ ...current, ...changes }));
+    const toggleTag = (tag: string) =>
+      update({
+        tags: tags.includes(tag)
+          ? tags.filter(other => other !== tag)
+          : [...tags, tag],
+      });
+    return { facets, update, toggleTag, clear: () => setFacets({}) };
+  }, [facets]);
+}
+
+export type FacetFilter = ReturnType<typeof useFacetFilter>;
+
+/** The library's search, filter and sort, and the exercises that they leave. */
 export function useLibraryView() {
   const summaries = useDocumentSummaries('exercise');
   const [sort, setSort] = usePreference('librarySort');
-  const [filter, setFilter] = useState<ExerciseFilter>({});
+  const [query, setQuery] = useState('');
+  const facetFilter = useFacetFilter();
+  const { facets } = facetFilter;
   // A chip shows its new state before the cards are drawn again.
-  const appliedFilter = useDeferredValue(filter);
+  const appliedFilter = useDeferredValue(
+    useMemo(() => ({ ...facets, query }), [facets, query]),
+  );
 
   const allExercises = useMemo(
     () => sortExercises(summaries, sort),
@@ -24,29 +49,21 @@ export function useLibraryView() {
     [allExercises, appliedFilter],
   );
 
-  function updateFilter(changes: ExerciseFilter) {
-    setFilter(current => ({ ...current, ...changes }));
-  }
-
-  function toggleTag(tag: string) {
-    const { tags = [] } = filter;
-    updateFilter({
-      tags: tags.includes(tag)
-        ? tags.filter(other => other !== tag)
-        : [...tags, tag],
-    });
+  function clearFilter() {
+    setQuery('');
+    facetFilter.clear();
   }
 
   return {
     allExercises,
     exercises,
-    filter,
+    query,
+    setQuery,
+    facetFilter,
     appliedFilter,
     sort,
     setSort,
-    updateFilter,
-    toggleTag,
-    clearFilter: () => setFilter({}),
+    clearFilter,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme, type ColorName } from '../../theme';
 
@@ -16,7 +16,11 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <Glyph
@@ -26,6 +30,6 @@ export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
       style={styles.icon}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { startTransition, useOptimistic } from 'react';
+import { memo, startTransition, useOptimistic } from 'react';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import {
   createThemedStyles,
   MAX_BAR_FONT_SCALE,
@@ -22,6 +23,21 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const ClearButton = memo(function ClearButton({
+  onPress,
+}: {
+  onPress: () => void;
+}) {
+  return (
+    <IconButton
+      label="Clear search"
+      icon={X}
+      color="textSecondary"
+      onPress={onPress}
+    />
+  );
+});
+
 /** It shows a keystroke at once, and calls `onChangeText` in a transition that the next one can interrupt. */
 export function SearchField({
   placeholder,
@@ -41,6 +57,8 @@ export function SearchField({
     });
   }
 
+  const clearText = useStableCallback(() => changeText(''));
+
   return (
     <View style={[styles.box, style]}>
       <Icon icon={Search} size={18} color="textSecondary" />
@@ -58,14 +76,7 @@ export function SearchField({
         enterKeyHint="search"
         style={[fieldStyles.input, styles.input]}
       />
-      {text !== '' && (
-        <IconButton
-          label="Clear search"
-          icon={X}
-          color="textSecondary"
-          onPress={() => changeText('')}
-        />
-      )}
+      {text !== '' && <ClearButton onPress={clearText} />}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { AddButton, CardGrid, EmptyState, Screen } from '../../components/ui';
 import type { ExerciseSummary } from '../../domain/documents/summary';
 import { useClubAccess } from '../../hooks/useClubAccess';
 import { useCreateExercise } from '../../hooks/useCreateExercise';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 function renderExerciseCard(exercise: ExerciseSummary, width: number) {
   return <ExerciseCard exercise={exercise} width={width} />;
@@ -20,6 +21,7 @@ export function LibraryScreen() {
   const createExercise = useCreateExercise();
   const { appliedFilter, sort } = view;
   const { sport } = appliedFilter;
+  const addExercise = useStableCallback(() => createExercise({ sport }));
   const resetKey = useMemo(() => [appliedFilter, sort], [appliedFilter, sort]);
   const hasExercises = view.allExercises.some(
     exercise => !sport || exercise.sport === sport,
@@ -44,14 +46,16 @@ export function LibraryScreen() {
         items={view.exercises}
         renderCard={renderExerciseCard}
         resetKey={resetKey}
-        header={<LibraryListHeader view={view} />}
+        header={
+          <LibraryListHeader
+            facetFilter={view.facetFilter}
+            hasExercises={view.allExercises.length > 0}
+          />
+        }
         empty={hasExercises ? noResults : <LibraryEmptyState sport={sport} />}
       />
       {hasExercises && !isViewer && (
-        <AddButton
-          label="New exercise"
-          onPress={() => createExercise({ sport })}
-        />
+        <AddButton label="New exercise" onPress={addExercise} />
       )}
     </Screen>
   );
