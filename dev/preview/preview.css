@@ -153,11 +153,6 @@ textarea {
   box-shadow: 0 1px 6px #0003;
 }
 
-/* A phone moves a view without repainting it. A browser does so only for a layer of its own. */
-[data-testid^='token-'] {
-  will-change: transform, opacity;
-}
-
 /*
  * On a phone a covered screen or tab keeps its layout and is not drawn. The browser's tabs
  * draw all of them, and under its stack's `display: none` a FlashList would measure every

@@ -28,19 +28,18 @@ interface PlayingTokenProps {
 
 function PlayingToken({ item, track, viewport, timeMs }: PlayingTokenProps) {
   // A token that never moves or fades does not subscribe to the playhead.
-  const isStill = track.moves.length === 0 && track.fades.length === 0;
+  const hasFades = track.fades.length > 0;
+  const isStill = track.moves.length === 0 && !hasFades;
   const trackTimeMs = isStill ? undefined : timeMs;
+  const offset = getCarriedBallOffset(viewport);
   const style = useAnimatedStyle(() => {
     const pose = sampleTrack(track, trackTimeMs?.get() ?? 0);
     const { x, y } = projectPoint(viewport, pose);
-    const offset = getCarriedBallOffset(viewport);
-    return {
-      opacity: pose.opacity,
-      transform: [
-        { translateX: x + offset.x * pose.carry },
-        { translateY: y + offset.y * pose.carry },
-      ],
-    };
+    const transform = [
+      { translateX: x + offset.x * pose.carry },
+      { translateY: y + offset.y * pose.carry },
+    ];
+    return hasFades ? { transform, opacity: pose.opacity } : { transform };
   });
   return <TokenSprite item={item} viewport={viewport} style={style} />;
 }
@@ -110,7 +109,8 @@ export const PlaybackScene = memo(function PlaybackScene(
         return (
           track && (
             <PlayingToken
-              key={item.id}
+              // A style that loses a property keeps its last value.
+              key={`${item.id}:${track.fades.length > 0}`}
               item={item}
               track={track}
               viewport={viewport}

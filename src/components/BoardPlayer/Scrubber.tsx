@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +12,26 @@ import { usePlaybackFrameIndex } from './usePlaybackFrameIndex';
 const THUMB_SIZE = 14;
 const TRACK_HEIGHT = 4;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface NotchesProps {
+  frameTimesMs: readonly number[];
+  pointsPerMs: number;
+}
+
+const Notches = memo(function Notches({
+  frameTimesMs,
+  pointsPerMs,
+}: NotchesProps) {
+  const styles = useStyles();
+  return frameTimesMs
+    .slice(1)
+    .map(frameMs => (
+      <View
+        key={frameMs}
+        style={[styles.notch, { left: frameMs * pointsPerMs }]}
+      />
+    ));
+});
 
 /** The playhead as a slider, with a notch at each frame. */
 export function Scrubber({ playback }: { playback: Playback }) {
@@ -67,12 +87,7 @@ export function Scrubber({ playback }: { playback: Playback }) {
       >
         <View style={styles.track}>
           <Animated.View style={[styles.fill, fillStyle]} />
-          {frameTimesMs.slice(1).map(frameMs => (
-            <View
-              key={frameMs}
-              style={[styles.notch, { left: frameMs * pointsPerMs }]}
-            />
-          ))}
+          <Notches frameTimesMs={frameTimesMs} pointsPerMs={pointsPerMs} />
         </View>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

@@ -36,7 +36,6 @@ const MIN_PATTERN_RADIUS = 3;
 
 /** Where a carried ball is drawn, in screen points from the center of its carrier. */
 export function getCarriedBallOffset({ tokenRadius }: Viewport): Point {
-  'worklet';
   return { x: tokenRadius * 1.05, y: -tokenRadius * 0.85 };
 }
 
