@@ -1,9 +1,4 @@
-import type {
-  Board,
-  BoardItem,
-  BoardItemType,
-  Frame,
-} from '../documents/types';
+import type { Board, BoardItem, BoardItemType } from '../documents/types';
 import type { Point } from '../surfaces/geometry';
 
 const PLAYER_TYPES: readonly BoardItemType[] = [
@@ -55,7 +50,7 @@ export function isKeyframed(item: BoardItem): boolean {
 }
 
 export function findItem(
-  frame: Frame | undefined,
+  frame: { items: readonly BoardItem[] } | undefined,
   itemId: string | undefined,
 ): BoardItem | undefined {
   if (!frame || itemId === undefined) {

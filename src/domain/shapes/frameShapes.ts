@@ -1,4 +1,4 @@
-import { isPlayer } from '../board/items';
+import { findItem, isPlayer } from '../board/items';
 import type { BoardItem } from '../documents/types';
 import { calculateAreaPerPlayer, type Point } from '../surfaces/geometry';
 import {
@@ -48,7 +48,7 @@ export function projectToken(
   items: readonly BoardItem[],
   viewport: Viewport,
 ): Point {
-  const carrier = items.find(({ id }) => id === item.carrierItemId);
+  const carrier = findItem({ items }, item.carrierItemId);
   if (!carrier) {
     return projectPoint(viewport, item);
   }

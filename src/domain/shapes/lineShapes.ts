@@ -1,4 +1,4 @@
-import { isPlayer } from '../board/items';
+import { findItem, isPlayer } from '../board/items';
 import type { BoardItem, LineStyle } from '../documents/types';
 import type { Point, SurfaceKind } from '../surfaces/geometry';
 import { projectPoint, type Viewport } from '../surfaces/viewport';
@@ -76,7 +76,6 @@ export function projectLine(
   viewport: Viewport,
 ): ScreenLine {
   const { x2 = line.x, y2 = line.y, controlX, controlY } = line;
-  const findItem = (id?: string) => items.find(item => item.id === id);
   const start = projectPoint(viewport, line);
   const end = projectPoint(viewport, { x: x2, y: y2 });
   return {
@@ -86,8 +85,12 @@ export function projectLine(
       controlX === undefined || controlY === undefined
         ? undefined
         : projectPoint(viewport, { x: controlX, y: controlY }),
-    startTrim: measureTrim(start, findItem(line.sourceItemId), viewport),
-    endTrim: measureTrim(end, findItem(line.targetItemId), viewport),
+    startTrim: measureTrim(
+      start,
+      findItem({ items }, line.sourceItemId),
+      viewport,
+    ),
+    endTrim: measureTrim(end, findItem({ items }, line.targetItemId), viewport),
   };
 }
 
