@@ -163,3 +163,8 @@ textarea {
   content-visibility: hidden;
   visibility: hidden;
 }
+
+/* In a browser only, a sortable gives each frame tile a transparent shadow filter, which is composited in every frame. */
+div:has(> div > [aria-label^='Frame ']) {
+  filter: none !important;
+}
