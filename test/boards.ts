@@ -1,4 +1,4 @@
-import { createEmptyBoard } from '../src/domain/board/frameEdits';
+import { addFrame, createEmptyBoard } from '../src/domain/board/frameEdits';
 import { addToken, type TokenType } from '../src/domain/board/itemEdits';
 import {
   findItem,
@@ -89,4 +89,17 @@ export function createFullBoard(frameCount: number, durationMs = 1500): Board {
     ),
   }));
   return { ...board, frames };
+}
+
+/** 30 players in each of `frameCount` frames, each with a drawn run to their next position. */
+export function createFullBoardWithRuns(frameCount: number): Board {
+  let board = createCrowdedBoard(30);
+  for (let index = 0; index < frameCount; index += 1) {
+    board = index === 0 ? board : addFrame(board).board;
+    const offset = index % 2 === 0 ? 0.3 : -0.3;
+    for (const { x, y } of board.frames[index]?.items ?? []) {
+      board = withLine(board, 'run', { x, y }, { x: x + offset, y });
+    }
+  }
+  return board;
 }
