@@ -106,6 +106,8 @@ func (h *Hub) runClient(ctx context.Context, connection *gorilla.Conn, authentic
 		signedOut:  signedOut,
 		signOut:    sync.OnceFunc(func() { close(signedOut) }),
 	}
+	// Queued before any event can be, and written only once the sign-in has been checked.
+	client.send(message{IsReady: true})
 	// Registering first means that a logout is either seen by the check or delivered as an event.
 	if !h.register(client) {
 		return gorilla.CloseTryAgainLater
@@ -114,7 +116,6 @@ func (h *Hub) runClient(ctx context.Context, connection *gorilla.Conn, authentic
 	if err := client.checkAuthSession(ctx, authenticator); err != nil {
 		return getCloseCode(err)
 	}
-	client.send(message{IsReady: true})
 	return client.writeMessages(ctx, h.stopping, authenticator)
 }
 
