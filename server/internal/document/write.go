@@ -46,7 +46,7 @@ type WriteRequest struct {
 type writeReport struct {
 	result          json.RawMessage
 	notifiedUserIDs []uuid.UUID
-	// committedState is nil unless the attempt committed a result.
+	// committedState is the club's state after the write. It is nil for a retry and for role_forbidden.
 	committedState *clubState
 }
 

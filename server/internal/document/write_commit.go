@@ -50,9 +50,9 @@ const (
 )
 
 func commitWrite(db *gorm.DB, request WriteRequest, state writeState, changes writeChanges, now time.Time) error {
-	next := state.applyChanges(changes)
+	nextState := state.applyChanges(changes)
 	statement := lockClubSQL
-	values := []any{next.revision, next.lastVersion, next.documentCount, request.Document.ClubID, state.revision}
+	values := []any{nextState.revision, nextState.lastVersion, nextState.documentCount, request.Document.ClubID, state.revision}
 	if state.isPredicted {
 		condition, conditionValues := buildPredictionCondition(request, state)
 		statement += condition

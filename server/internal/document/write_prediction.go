@@ -7,7 +7,7 @@ import (
 	lru "github.com/hashicorp/golang-lru/v2"
 )
 
-// maxPredictedWriterCount bounds the predictor's memory: about 4 MB for clubs with 10 members.
+// maxPredictedWriterCount bounds the predictor's memory.
 const maxPredictedWriterCount = 10_000
 
 type writerKey struct {
@@ -15,8 +15,12 @@ type writerKey struct {
 	userID uuid.UUID
 }
 
+func getWriterKey(request WriteRequest) writerKey {
+	return writerKey{clubID: request.Document.ClubID, userID: request.UserID}
+}
+
 // statePredictor predicts that a write is an ordinary one: nothing has changed
-// in the club since the writer's previous write, the key is new, and there is no conflict.
+// in the club since the writer's previous write, the idempotency key is new, and there is no conflict.
 type statePredictor struct {
 	clubStates *lru.Cache[writerKey, clubState]
 }
@@ -27,13 +31,13 @@ func newStatePredictor() statePredictor {
 }
 
 func (p statePredictor) recordState(request WriteRequest, state clubState) {
-	p.clubStates.Add(writerKey{clubID: request.Document.ClubID, userID: request.UserID}, state)
+	p.clubStates.Add(getWriterKey(request), state)
 }
 
 func (p statePredictor) predictState(request WriteRequest) (writeState, bool) {
 	write := request.Document
-	previous, exists := p.clubStates.Get(writerKey{clubID: write.ClubID, userID: request.UserID})
-	state := writeState{clubState: previous, isPredicted: true}
+	previousState, exists := p.clubStates.Get(getWriterKey(request))
+	state := writeState{clubState: previousState, isPredicted: true}
 	if write.Version != 0 {
 		stored := write
 		stored.AuthorID = cmp.Or(write.AuthorID, request.UserID)

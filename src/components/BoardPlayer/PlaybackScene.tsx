@@ -26,10 +26,14 @@ interface PlayingTokenProps {
   timeMs: SharedValue<number>;
 }
 
+function hasFades(track: Track): boolean {
+  return track.fades.length > 0;
+}
+
 function PlayingToken({ item, track, viewport, timeMs }: PlayingTokenProps) {
+  const isFading = hasFades(track);
   // A token that never moves or fades does not subscribe to the playhead.
-  const hasFades = track.fades.length > 0;
-  const isStill = track.moves.length === 0 && !hasFades;
+  const isStill = track.moves.length === 0 && !isFading;
   const trackTimeMs = isStill ? undefined : timeMs;
   const offset = getCarriedBallOffset(viewport);
   const style = useAnimatedStyle(() => {
@@ -39,7 +43,7 @@ function PlayingToken({ item, track, viewport, timeMs }: PlayingTokenProps) {
       { translateX: x + offset.x * pose.carry },
       { translateY: y + offset.y * pose.carry },
     ];
-    return hasFades ? { transform, opacity: pose.opacity } : { transform };
+    return isFading ? { transform, opacity: pose.opacity } : { transform };
   });
   return <TokenSprite item={item} viewport={viewport} style={style} />;
 }
@@ -109,8 +113,8 @@ export const PlaybackScene = memo(function PlaybackScene(
         return (
           track && (
             <PlayingToken
-              // A style that loses a property keeps its last value.
-              key={`${item.id}:${track.fades.length > 0}`}
+              // Reanimated would keep the last opacity of a token whose fades an edit removes.
+              key={`${item.id}:${hasFades(track)}`}
               item={item}
               track={track}
               viewport={viewport}

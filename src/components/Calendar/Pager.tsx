@@ -26,7 +26,7 @@ const TURN_DISTANCE = 60;
 const PROJECTION_SECONDS = 0.15;
 const SLOT_COUNT = 3;
 
-/** The page that leaves one end passes its views on to the page that joins the other. */
+/** A React key that repeats every `SLOT_COUNT` pages, so that a new page reuses the views of the removed one. */
 function getSlotIndex(pageIndex: number): number {
   return ((pageIndex % SLOT_COUNT) + SLOT_COUNT) % SLOT_COUNT;
 }
@@ -48,17 +48,17 @@ export function Pager({
   const width = size?.width ?? 0;
   /** The page index at the left edge, fractional while the pages move. */
   const position = useSharedValue(pageIndex);
-  /** The page at which `position` comes to rest. A swipe changes it before React renders. */
-  const restingIndex = useSharedValue(pageIndex);
+  /** The page index at which `position` stops. A swipe changes it before React renders. */
+  const destinationIndex = useSharedValue(pageIndex);
   const reportTurn = useStableCallback(onPageIndexChange);
 
   useEffect(() => {
-    if (restingIndex.get() !== pageIndex) {
-      restingIndex.set(pageIndex);
+    if (destinationIndex.get() !== pageIndex) {
+      destinationIndex.set(pageIndex);
       position.set(clamp(position.get(), pageIndex - 1, pageIndex + 1));
       position.set(withTiming(pageIndex, SLIDE_TIMING));
     }
-  }, [pageIndex, position, restingIndex]);
+  }, [pageIndex, position, destinationIndex]);
 
   const pan = useMemo(
     () =>
@@ -68,7 +68,7 @@ export function Pager({
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onUpdate(({ translationX }) => {
           position.set(
-            restingIndex.get() -
+            destinationIndex.get() -
               clamp(translationX / Math.max(width, 1), -1, 1),
           );
         })
@@ -77,14 +77,14 @@ export function Pager({
           const isTurned =
             isCompleted && travel * Math.sign(translationX) > TURN_DISTANCE;
           const targetIndex =
-            restingIndex.get() - (isTurned ? Math.sign(translationX) : 0);
-          restingIndex.set(targetIndex);
+            destinationIndex.get() - (isTurned ? Math.sign(translationX) : 0);
+          destinationIndex.set(targetIndex);
           position.set(withTiming(targetIndex, SLIDE_TIMING));
           if (isTurned) {
             scheduleOnRN(reportTurn, targetIndex);
           }
         }),
-    [position, reportTurn, restingIndex, width],
+    [position, reportTurn, destinationIndex, width],
   );
 
   // A turn to an adjacent page renders no page at once, since that one is already there.

@@ -5,8 +5,10 @@ import { useActiveSport } from '../../hooks/useActiveSport';
 import { SyncStatusBadge } from '../Sync/SyncStatusBadge';
 import { IconButton, Row, SearchField, SportChips, TabHeader } from '../ui';
 import { LibraryFilterSheet } from './LibraryFilterSheet';
-import type { FacetFilter, LibraryView } from './useLibraryView';
+import type { FacetFilter } from './useFacetFilter';
+import type { LibraryView } from './useLibraryView';
 
+/** One element for every render, so that a keystroke does not render the badge. */
 const SYNC_BADGE = <SyncStatusBadge />;
 
 const LibrarySportChips = memo(function LibrarySportChips({
@@ -17,7 +19,7 @@ const LibrarySportChips = memo(function LibrarySportChips({
   const [, setActiveSport] = useActiveSport();
 
   function selectSport(sport: Sport) {
-    facetFilter.update({ sport });
+    facetFilter.updateFacets({ sport });
     setActiveSport(sport);
   }
 
@@ -25,7 +27,7 @@ const LibrarySportChips = memo(function LibrarySportChips({
     <SportChips
       value={facetFilter.facets.sport}
       onChange={selectSport}
-      onSelectAll={() => facetFilter.update({ sport: undefined })}
+      onSelectAll={() => facetFilter.updateFacets({ sport: undefined })}
     />
   );
 });

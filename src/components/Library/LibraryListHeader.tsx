@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { ResumeDraftBanner } from '../Exercise/ResumeDraftBanner';
 import { Chip, ChipRow, Column, SegmentedControl } from '../ui';
-import type { FacetFilter } from './useLibraryView';
+import type { FacetFilter } from './useFacetFilter';
 
 const KIND_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -29,7 +29,9 @@ export const LibraryListHeader = memo(function LibraryListHeader({
           options={KIND_OPTIONS}
           value={kind}
           onChange={value =>
-            facetFilter.update({ kind: value === 'all' ? undefined : value })
+            facetFilter.updateFacets({
+              kind: value === 'all' ? undefined : value,
+            })
           }
         />
       )}

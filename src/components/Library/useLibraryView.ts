@@ -1,32 +1,9 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import {
-  filterExercises,
-  type ExerciseFilter,
-} from '../../domain/exercise/filterExercises';
+import { filterExercises } from '../../domain/exercise/filterExercises';
 import { sortExercises } from '../../domain/exercise/sortExercises';
 import { useDocumentSummaries } from '../../hooks/useDocumentSummaries';
 import { usePreference } from '../../hooks/usePreference';
-
-type Facets = Omit<ExerciseFilter, 'query'>;
-
-/** The sport, category and tags. The result keeps its identity while the coach types. */
-function useFacetFilter() {
-  const [facets, setFacets] = useState<Facets>({});
-  return useMemo(() => {
-    const { tags = [] } = facets;
-    const update = (changes: Facets) =>
-      setFacets(current => ({ ...current, ...changes }));
-    const toggleTag = (tag: string) =>
-      update({
-        tags: tags.includes(tag)
-          ? tags.filter(other => other !== tag)
-          : [...tags, tag],
-      });
-    return { facets, update, toggleTag, clear: () => setFacets({}) };
-  }, [facets]);
-}
-
-export type FacetFilter = ReturnType<typeof useFacetFilter>;
+import { useFacetFilter } from './useFacetFilter';
 
 /** The library's search, filter and sort, and the exercises that they leave. */
 export function useLibraryView() {
@@ -51,7 +28,7 @@ export function useLibraryView() {
 
   function clearFilter() {
     setQuery('');
-    facetFilter.clear();
+    facetFilter.clearFacets();
   }
 
   return {

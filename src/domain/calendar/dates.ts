@@ -12,10 +12,12 @@ const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 // A DateKey has no time zone, so the arithmetic below runs in UTC, where all days
 // are equally long. It runs for each cell of a grid, which is too often for moment.
 
+function toUtcDateKey(date: Date): DateKey {
+  return date.toISOString().slice(0, DATE_KEY_FORMAT.length);
+}
+
 export function addDays(date: DateKey, dayCount: number): DateKey {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY)
-    .toISOString()
-    .slice(0, DATE_KEY_FORMAT.length);
+  return toUtcDateKey(new Date(Date.parse(date) + dayCount * MS_PER_DAY));
 }
 
 /** Negative when `to` is before `from`. */
@@ -27,7 +29,7 @@ export function countDaysBetween(from: DateKey, to: DateKey): number {
 export function getMonthStart(date: DateKey, monthOffset: number): DateKey {
   const start = new Date(date);
   start.setUTCMonth(start.getUTCMonth() + monthOffset, 1);
-  return start.toISOString().slice(0, DATE_KEY_FORMAT.length);
+  return toUtcDateKey(start);
 }
 
 /** Counts the month boundaries from `from` to `to`. */
